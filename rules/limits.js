@@ -1,0 +1,11 @@
+export const MAX_MESSAGES = 50;
+export const MAX_MAIL_MEGABYTES = 10;
+export const MAX_MAIL_BYTES = MAX_MAIL_MEGABYTES * 1024 * 1024;
+export const MAX_PREMIUM_ADDRESSES = 5;
+export const MAX_SUBSCRIPTION_DEVICES = 5;
+export const MAX_PRIVATE_DOMAINS = 10;
+export const MAX_WAIT_SECONDS = 30;
+export const EXPIRY_DAYS = 30;
+export const LOCAL_PART_LENGTH = {min: 3, max: 30};
+export const FEEDBACK_LENGTH = {min: 10, max: 2000};
+export const PLANS = ['week', 'month'];

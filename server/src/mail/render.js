@@ -1,0 +1,44 @@
+import {findLinks} from '@dewpost/rules';
+import {findActionLink} from './finders/link.js';
+import {htmlFromText} from './html/fromText.js';
+import {imageResolver} from './html/inlineImages.js';
+import {sanitise} from './html/sanitise.js';
+import {MAX_SEARCHED_CHARACTERS} from './limits.js';
+import {fileOf} from './mime/file.js';
+import {headersOf, subjectOf} from './mime/headers.js';
+import {isUnreadable} from './mime/roles.js';
+import {plainTextOf, readMail} from './read.js';
+import {storable} from './text.js';
+
+const safeHtml = ({html, page, tooDeep, images}) =>
+  sanitise(tooDeep ? htmlFromText(page) : html, imageResolver(images));
+
+// The extra length keeps whole a link that starts inside the searched text.
+const plainPage = text => ({
+  text,
+  links: findLinks(text.slice(0, 2 * MAX_SEARCHED_CHARACTERS)),
+});
+
+const listed = part => {
+  const {content, ...file} = fileOf(part);
+  return {part: part.number, ...file, size: content.length};
+};
+
+/** All that the message and details screens show. */
+export const render = async raw => {
+  const mail = await readMail(raw);
+  const {root, parts, page} = mail;
+  const unreadable = isUnreadable(parts);
+  const text = plainTextOf(parts);
+  return {
+    text: unreadable ? storable(new TextDecoder().decode(raw)) : text,
+    html: page && (safeHtml(mail) || null),
+    link: findActionLink(
+      subjectOf(root),
+      page?.links.length ? page : plainPage(text ?? page?.text ?? ''),
+    ),
+    headers: headersOf(root),
+    unreadable,
+    attachments: mail.attached.map(listed),
+  };
+};

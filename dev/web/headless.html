@@ -1,0 +1,4 @@
+<!doctype html>
+<meta charset="utf-8" />
+<title>Dewpost in the background</title>
+<script type="module" src="./headless.js"></script>

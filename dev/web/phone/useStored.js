@@ -1,0 +1,4 @@
+import {useSyncExternalStore} from 'react';
+
+export const useStored = ({subscribe, get}) =>
+  useSyncExternalStore(subscribe, get);

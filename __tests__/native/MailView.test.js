@@ -1,0 +1,86 @@
+import {act, render, screen} from '@testing-library/react-native';
+import {Linking} from 'react-native';
+import {mockPhone} from './mocks/phone';
+
+const {native} = mockPhone('ios');
+const MailView = require('../../src/native/MailView').default;
+
+const onLink = jest.fn();
+const view = () => screen.getByLabelText('Mail');
+const send = (handler, nativeEvent) =>
+  act(() =>
+    view().props[handler]({
+      nativeEvent,
+      persist: () => {},
+      isDefaultPrevented: () => false,
+    }),
+  );
+
+const mayLoad = (url, navigationType = 'click') => {
+  send('onShouldStartLoadWithRequest', {
+    url,
+    navigationType,
+    lockIdentifier: 1,
+  });
+  return native.RNCWebViewModule.shouldStartLoadWithLockIdentifier.mock
+    .lastCall[0];
+};
+
+const restartsOn = (handler, nativeEvent) => {
+  const before = view();
+  send(handler, nativeEvent);
+  return view() !== before;
+};
+
+beforeEach(() => {
+  onLink.mockClear();
+  render(<MailView document="<p>Hello</p>" label="Mail" onLink={onLink} />);
+});
+
+test('the document shows with no scripts, cookies, previews or windows', () => {
+  expect(view().props).toMatchObject({
+    newSource: {html: '<p>Hello</p>'},
+    javaScriptEnabled: false,
+    incognito: true,
+    allowsLinkPreview: false,
+    dataDetectorTypes: ['none'],
+    setSupportMultipleWindows: false,
+  });
+});
+
+test.each([
+  ['the first load', 'about:blank', 'other', true],
+  ['an anchor', 'about:blank#terms', 'click', true],
+  ['an escaped anchor', 'about:blank%23terms', 'click', true],
+  ['a link that would blank the mail', 'about:blank', 'click', false],
+])('%s is no link', (_, url, navigationType, loads) => {
+  expect(mayLoad(url, navigationType)).toBe(loads);
+  expect(onLink).not.toHaveBeenCalled();
+});
+
+test.each([
+  'https://shop.example/confirm?a=1&b=%2F#about:blank',
+  'myapp://verify?t=x',
+  'mailto:help@shop.example',
+  'data:text/html,hello',
+])('%s goes to the handler alone', url => {
+  expect(mayLoad(url, 'other')).toBe(false);
+  expect(onLink.mock.calls).toEqual([[url]]);
+  expect(Linking.canOpenURL).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['onLoadingStart', 'about:blank', false],
+  ['onLoadingStart', 'data:text/html;charset=utf-8;base64,', false],
+  ['onLoadingStart', 'https://shop.example/', true],
+  ['onLoadingError', 'myapp://verify', true],
+])('%s for %s brings the mail back: %s', (handler, url, restarts) => {
+  expect(restartsOn(handler, {url})).toBe(restarts);
+});
+
+test('a dead renderer is replaced, three times at most', () => {
+  const restarts = [1, 2, 3, 4].map(() =>
+    restartsOn('onContentProcessDidTerminate', {}),
+  );
+  expect(restarts).toEqual([true, true, true, false]);
+});

@@ -1,5 +1,9 @@
 const BODY_TYPES = ['text/plain', 'text/html'];
-const OTHER_RENDITIONS = ['text/x-amp-html', 'text/watch-html'];
+const OTHER_RENDITIONS = [
+  'text/x-amp-html',
+  'text/watch-html',
+  'text/enriched',
+];
 
 const isLeaf = ({node}) => !node.multipart;
 
@@ -29,13 +33,12 @@ export const bodyParts = (parts, wanted) =>
     ? shownParts(parts[0], wanted)
     : parts.filter(isInlineText);
 
+const repeatsBody = ({node, type}) =>
+  node.parentNode.multipart === 'alternative' &&
+  OTHER_RENDITIONS.includes(type);
+
 export const fileParts = parts =>
-  parts.filter(
-    part =>
-      isLeaf(part) &&
-      !isBody(part) &&
-      (part.node.filename || !OTHER_RENDITIONS.includes(part.type)),
-  );
+  parts.filter(part => isLeaf(part) && !isBody(part) && !repeatsBody(part));
 
 /** A multipart whose boundary never appears has swallowed its content. */
 export const isUnreadable = parts =>

@@ -1,0 +1,64 @@
+import {CODE, IS, PROOF, PROOF_CODE} from '../words/code.js';
+import {
+  LEAD_IN,
+  NUMBER,
+  NUMBERED,
+  OFFER,
+  PURCHASE,
+} from '../words/otherNumbers.js';
+import {pattern} from '../words/terms.js';
+
+const NEAR = 48;
+const LABEL = new RegExp(pattern`(${PROOF_CODE})|${CODE}`, 'g');
+const OTHER = pattern`${OFFER}|${PURCHASE}|${NUMBERED}`;
+const ENDS_WITH_OTHER = pattern`${OTHER}[ -]?$`;
+const STARTS_WITH_OTHER = pattern`^ (?:d' ?|d[eiou]l? (?:la |votre |tu |su )?|ال)?${OTHER}`;
+const ENDS_WITH_NUMBER = pattern`${NUMBER}$`;
+const ENDS_WITH_LEAD_IN = pattern`${LEAD_IN}$`;
+const JOINT = pattern`(?:${IS}(?: le| el)?)?[\s:=.,*"'«“「【(\[>→–—-]{0,12}$`;
+const ANNOUNCING = pattern`${IS}|[:=→–—]| - `;
+
+/**
+ * The places where a sentence names a code. A label is `other` when the word
+ * beside it gives it another purpose, as in "postal code" or "code promo".
+ */
+export const labelsIn = sentence =>
+  [...sentence.matchAll(LABEL)].map(({0: word, 1: isProof, index}) => {
+    const before = sentence.slice(0, index);
+    const after = sentence.slice(index + word.length);
+    const phrase = before.slice(-NEAR / 2) + word + after.slice(0, NEAR / 2);
+    const other =
+      !isProof &&
+      (ENDS_WITH_OTHER.test(before.slice(-NEAR)) ||
+        STARTS_WITH_OTHER.test(after));
+    return {
+      before,
+      after,
+      other,
+      proof: Boolean(isProof) || PROOF.test(phrase),
+    };
+  });
+
+/** Parts the words before a number from the "is" or colon that follows them. */
+export const splitJoint = lead => {
+  const near = lead.slice(-NEAR);
+  const {0: joint, index} = JOINT.exec(near);
+  return {
+    words: near.slice(0, index).trimEnd(),
+    announces: ANNOUNCING.test(joint),
+  };
+};
+
+/** Whether the words before a number call it something other than a code. */
+export const namesOtherNumber = (lead, label, isAsked) => {
+  const {words, announces} = splitJoint(label?.after ?? lead);
+  if (ENDS_WITH_LEAD_IN.test(words)) {
+    return true;
+  }
+  if (ENDS_WITH_NUMBER.test(words)) {
+    const owner = words.replace(ENDS_WITH_NUMBER, '').trim();
+    return ENDS_WITH_OTHER.test(owner) || !(isAsked || (label && !owner));
+  }
+  // "The code for your order is 1234" is a code; "for order 1234" is not.
+  return ENDS_WITH_OTHER.test(words) && !(label && announces);
+};

@@ -1,36 +1,23 @@
-import {fileURLToPath} from 'node:url';
-import {createServer, preview} from 'vite';
 import {createConnection} from './connection.js';
 import {createMailer} from './mailer.js';
 import {createRoutes} from './routes.js';
+import {serveBuild, serveSources} from './vite.js';
 
 // Loopback whatever HOST says, since the /dev controls trust what is relayed.
 const HOST = '127.0.0.1';
 const RELAYED = ['/v1/', '/dev/'];
 
-export const configFile = fileURLToPath(
-  new URL('../web/vite.config.js', import.meta.url),
-);
-
-const serveSources = async ({plugins, options}) => {
-  const vite = await createServer({configFile, plugins, server: options});
-  try {
-    return await vite.listen();
-  } catch (error) {
-    await vite.close();
-    throw error;
-  }
-};
-
-const serveBuild = ({plugins, options, outDir}) =>
-  preview({configFile, plugins, preview: options, build: {outDir}});
+const reachable = host => (['0.0.0.0', '::'].includes(host) ? HOST : host);
 
 /**
  * Serves the preview of a running dev server, from the sources or, given
  * `outDir`, from a build.
  */
 export const startPreview = async ({server, port, outDir}) => {
-  const smtp = {host: server.settings.smtpHost, port: server.smtpPort};
+  const smtp = {
+    host: reachable(server.settings.SMTP_HOST),
+    port: server.smtpPort,
+  };
   const sendMail = createMailer(smtp);
   const {middleware, dropCalls} = createConnection();
   const routes = await createRoutes({smtp, sendMail, dropCalls});
@@ -40,24 +27,15 @@ export const startPreview = async ({server, port, outDir}) => {
     RELAYED.forEach(prefix => middlewares.use(prefix, middleware));
   };
 
-  const vite = await (outDir ? serveBuild : serveSources)({
+  const {httpServer, close} = await (outDir ? serveBuild : serveSources)({
+    host: HOST,
+    port,
     outDir,
     plugins: [
       {name: 'panel', configureServer: mount, configurePreviewServer: mount},
     ],
-    options: {
-      host: HOST,
-      port,
-      strictPort: true,
-      proxy: Object.fromEntries(
-        RELAYED.map(prefix => [prefix, server.httpUrl]),
-      ),
-    },
+    proxy: Object.fromEntries(RELAYED.map(prefix => [prefix, server.httpUrl])),
   });
 
-  return {
-    url: `http://${HOST}:${vite.httpServer.address().port}`,
-    sendMail,
-    close: () => vite.close(),
-  };
+  return {url: `http://${HOST}:${httpServer.address().port}`, sendMail, close};
 };

@@ -1,15 +1,11 @@
-import {existsSync} from 'node:fs';
 import {chromium} from 'playwright-core';
 import which from 'which';
+import {readEnvironment} from '../../server/src/settings/environment.js';
 
-const ENV_FILE = new URL('../../.env', import.meta.url);
 const USUAL_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
 
 const findChromium = () => {
-  if (existsSync(ENV_FILE)) {
-    process.loadEnvFile(ENV_FILE);
-  }
-  const named = process.env.CHROMIUM_PATH;
+  const named = readEnvironment().CHROMIUM_PATH;
   const found = (named ? [named] : USUAL_NAMES)
     .map(name => which.sync(name, {nothrow: true}))
     .find(Boolean);

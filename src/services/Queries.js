@@ -1,0 +1,27 @@
+import {QueryClient} from '@tanstack/react-query';
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // Our own failed calls are what tells us that we are offline.
+    queries: {networkMode: 'always', refetchOnReconnect: true, retry: false},
+    mutations: {networkMode: 'always'},
+  },
+});
+
+export const keys = {
+  inbox: addressId => ['inbox', addressId],
+  opened: addressId => ['message', addressId],
+  overview: ['overview'],
+  sharedDomains: ['sharedDomains'],
+  domains: ['domains'],
+  entitlement: ['entitlement'],
+};
+
+/** The kinds of query that are kept on the phone, to be shown offline. */
+export const SAVED_KINDS = ['inbox', 'overview', 'sharedDomains'];
+
+SAVED_KINDS.forEach(kind =>
+  queryClient.setQueryDefaults([kind], {gcTime: Infinity}),
+);
+
+export const invalidate = queryKey => queryClient.invalidateQueries({queryKey});

@@ -1,0 +1,62 @@
+import {memo, useEffect, useRef} from 'react';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useTheme} from '../Theme';
+import {layout, SPACE} from '../Tokens';
+
+/**
+ * One centred column, between a header and a footer that stay in view. With
+ * `fixed` the content scrolls itself; otherwise it returns to the top whenever
+ * `backToTopOn` takes a new value.
+ */
+const Screen = ({header, footer, fixed, inTabs, backToTopOn, children}) => {
+  const scroller = useRef(null);
+  useEffect(() => {
+    if (backToTopOn) {
+      scroller.current?.scrollTo({y: 0, animated: false});
+    }
+  }, [backToTopOn]);
+  const {top, bottom, left, right} = useSafeAreaInsets();
+  const frame = {
+    backgroundColor: useTheme().background,
+    paddingTop: top + SPACE.sm,
+    paddingBottom: inTabs ? 0 : Math.max(bottom, SPACE.lg),
+    paddingLeft: left,
+    paddingRight: right,
+  };
+  const content = [layout.column, layout.stack, styles.content];
+  return (
+    <View style={[layout.fill, frame]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={SPACE.md}
+        style={layout.fill}>
+        <View style={layout.column}>{header}</View>
+        {fixed ? (
+          <View style={[content, layout.fill]}>{children}</View>
+        ) : (
+          <ScrollView
+            ref={scroller}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[content, styles.scrolled]}>
+            {children}
+          </ScrollView>
+        )}
+        {footer && (
+          <View style={[layout.column, layout.tight, styles.footer]}>
+            {footer}
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {paddingTop: SPACE.sm},
+  scrolled: {flexGrow: 1, paddingBottom: SPACE.lg},
+  footer: {paddingTop: SPACE.md},
+});
+
+export default memo(Screen);

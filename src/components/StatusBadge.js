@@ -1,0 +1,34 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {SPACE} from '../Tokens';
+import Card from './Card';
+import Txt from './Txt';
+
+const TONES = {
+  pending: 'warning',
+  verified: 'success',
+  failed: 'danger',
+  suspended: 'danger',
+};
+
+const StatusBadge = ({status}) => {
+  const {t} = useTranslation();
+  return (
+    <Card style={styles.badge}>
+      <Txt
+        size="caption"
+        font="semibold"
+        tone={TONES[status]}
+        maxFontSizeMultiplier={1.3}>
+        {t(`domain.status.${status}`)}
+      </Txt>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  badge: {paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs},
+});
+
+export default memo(StatusBadge);

@@ -1,18 +1,24 @@
-import {CUT_COOKIE} from './cutCookie.js';
+import {NO_LINK, linkIn} from './linkCookie.js';
 
-/** The line between the browser and the API, which the panel can cut. */
+/** The links between browsers and the API, which the panel can cut. */
 export const createConnection = () => {
-  const inFlight = new Set();
+  // A cut link stays cut, because a browser resends a dropped call unasked.
+  const cutLinks = new Set([NO_LINK]);
+  const inFlight = new Map();
   return {
     middleware: (request, response, next) => {
-      if (request.headers.cookie?.includes(CUT_COOKIE)) {
+      const link = linkIn(request.headers.cookie);
+      if (cutLinks.has(link)) {
         response.destroy();
         return;
       }
-      inFlight.add(response);
+      inFlight.set(response, link);
       response.once('close', () => inFlight.delete(response));
       next();
     },
-    dropCalls: () => inFlight.forEach(response => response.destroy()),
+    cutLink: cut => {
+      cutLinks.add(cut);
+      inFlight.forEach((link, response) => link === cut && response.destroy());
+    },
   };
 };

@@ -16,7 +16,7 @@ const sampleName = {
 };
 
 /** What the panel cannot do from a browser. Mounted at /preview. */
-export const createRoutes = async ({smtp, sendMail, dropCalls}) => {
+export const createRoutes = async ({smtp, sendMail, cutLink}) => {
   const signUp = createSignUp({sendMail});
   const app = Fastify();
 
@@ -30,8 +30,8 @@ export const createRoutes = async ({smtp, sendMail, dropCalls}) => {
 
   app.get('/smtp', async () => smtp);
 
-  app.post('/drop-calls', async () => {
-    dropCalls();
+  app.post('/links/:link/cut', async ({params}) => {
+    cutLink(params.link);
     return {};
   });
 

@@ -19,8 +19,8 @@ export const startPreview = async ({server, port, outDir}) => {
     port: server.smtpPort,
   };
   const sendMail = createMailer(smtp);
-  const {middleware, dropCalls} = createConnection();
-  const routes = await createRoutes({smtp, sendMail, dropCalls});
+  const {middleware, cutLink} = createConnection();
+  const routes = await createRoutes({smtp, sendMail, cutLink});
 
   const mount = ({middlewares}) => {
     middlewares.use('/preview', routes);

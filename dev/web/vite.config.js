@@ -44,6 +44,8 @@ export default defineConfig(({mode}) => {
       rolldownOptions: {
         input: PAGES.map(page => path.join(root, page)),
         moduleTypes,
+        // Libraries' 'use client' means nothing without a server renderer.
+        checks: {moduleLevelDirective: false},
       },
     },
   };

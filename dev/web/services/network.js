@@ -1,20 +1,20 @@
-import {CUT_COOKIE} from '../../preview/cutCookie.js';
+import {NO_LINK, linkCookie, linkIn} from '../../preview/linkCookie.js';
 import {phone} from '../phone/state.js';
 
 const BROWSER_EVENTS = ['online', 'offline'];
 
-const markCalls = () => {
-  const expiry = phone.connected.get() ? '; max-age=0' : '';
-  document.cookie = `${CUT_COOKIE}; path=/${expiry}`;
+const followSwitch = () => {
+  const link = linkIn(document.cookie) ?? NO_LINK;
+  if (!phone.connected.get()) {
+    document.cookie = linkCookie(NO_LINK);
+    navigator.sendBeacon(`/preview/links/${link}/cut`);
+  } else if (link === NO_LINK) {
+    document.cookie = linkCookie(crypto.randomUUID());
+  }
 };
 
-markCalls();
-phone.connected.subscribe(() => {
-  markCalls();
-  if (!phone.connected.get()) {
-    navigator.sendBeacon('/preview/drop-calls');
-  }
-});
+followSwitch();
+phone.connected.subscribe(followSwitch);
 
 export const network = {
   onChange: listener => {

@@ -1,0 +1,3 @@
+import {runDevServer} from './server/run.js';
+
+await runDevServer();

@@ -1,0 +1,32 @@
+import {KIB, MIB} from '../units.js';
+
+export const LARGE_MAIL_BYTES = 256 * KIB;
+
+// Large mail may not take it all, so that a flood of it never shuts out codes.
+const LARGE_SHARE = 0.75;
+
+/** Bounds the mail bytes that are in memory at once. */
+export const createByteBudget = ({BUFFER_MIB}) => {
+  let total = 0;
+
+  const open = () => {
+    let held = 0;
+    return {
+      growTo: bytes => {
+        const share = bytes > LARGE_MAIL_BYTES ? LARGE_SHARE : 1;
+        const fits = total - held + bytes <= BUFFER_MIB * MIB * share;
+        if (fits) {
+          total += bytes - held;
+          held = bytes;
+        }
+        return fits;
+      },
+      release: () => {
+        total -= held;
+        held = 0;
+      },
+    };
+  };
+
+  return {open, total: () => total};
+};

@@ -1,0 +1,51 @@
+import {notFound} from '../http/errors.js';
+
+// A message can be deleted or trimmed between any two queries.
+const existing = found => {
+  if (!found) {
+    throw notFound();
+  }
+  return found;
+};
+
+export const readSource = async ({db}, {id}) =>
+  existing(
+    await db.row('select raw from message_sources where message_id = $1', [id]),
+  ).raw;
+
+/** Of simultaneous first opens one is kept, so all give the same attachment ids. */
+const renderOnce = async (context, message) => {
+  const {db, workers} = context;
+  const {body, parts} = await workers.render(
+    await readSource(context, message),
+  );
+  const kept = await db.row(
+    `insert into message_renderings (message_id, body, parts)
+     select id, $2, $3 from messages where id = $1 for key share
+     on conflict do nothing returning true`,
+    [message.id, body, parts],
+  );
+  if (kept) {
+    return body;
+  }
+  return existing(
+    await db.row('select body from message_renderings where message_id = $1', [
+      message.id,
+    ]),
+  ).body;
+};
+
+/** The whole message as JSON, joined from two objects without parsing either. */
+export const openMessage = async (context, message) => {
+  const body = message.body ?? (await renderOnce(context, message));
+  return `${message.head.slice(0, -1)},${body.slice(1)}`;
+};
+
+export const readAttachment = async (context, message, attachmentId) => {
+  const part = message.parts?.[attachmentId.toLowerCase()];
+  if (part === undefined) {
+    throw notFound();
+  }
+  const source = await readSource(context, message);
+  return existing(await context.workers.extract(source, part));
+};

@@ -1,0 +1,71 @@
+import {domainToASCII} from 'node:url';
+import {foldLocalPart, splitEmail} from '@dewpost/rules';
+import {expiryCutoff, LIVE_ADDRESSES} from '../addresses/state.js';
+import {createBatcher} from '../db/batcher.js';
+import {oursAmong} from '../domains/ours.js';
+import {hasRoomForOperatorMail} from '../feedback/operatorMail.js';
+import {notReceiving, operatorFull, unknownRecipient} from './replies.js';
+
+const OPERATOR_NAMES = ['postmaster', 'abuse'];
+
+// Not `foldDomain`, which would also find our domain inside a URL.
+const asciiDomain = domain =>
+  /[/\\?#%:]/.test(domain) ? '' : domainToASCII(domain).replace(/\.$/, '');
+
+const mailboxOf = recipient => {
+  const {localPart, domain} = splitEmail(recipient);
+  const [name] = localPart.replace(/^"(.*)"$/, '$1').split('+', 1);
+  return {
+    localPart: foldLocalPart(name),
+    domain: domain && asciiDomain(domain),
+  };
+};
+
+const findAddresses = ({db, clock}, mailboxes) =>
+  db.rows(
+    `select found.id, found.read_only_reason
+     from unnest($2::text[], $3::text[]) with ordinality as wanted (domain, local_part, turn)
+     left join lateral (
+       select a.id, a.read_only_reason from ${LIVE_ADDRESSES} a
+       where a.domain = wanted.domain and a.local_part = wanted.local_part and not a.moved
+       limit 1
+     ) found on true
+     order by wanted.turn`,
+    [
+      expiryCutoff(clock),
+      mailboxes.map(({domain}) => domain),
+      mailboxes.map(({localPart}) => localPart),
+    ],
+  );
+
+// RFC 5321 also requires a bare <postmaster>, with no domain.
+const isOperator = async (context, {localPart, domain}) =>
+  OPERATOR_NAMES.includes(localPart) &&
+  (domain === null || (await oursAmong(context, [domain])).length > 0);
+
+/** A function from an envelope recipient to its address id, or null for the operator. */
+export const createRouter = context => {
+  const findAddress = createBatcher({
+    run: mailboxes => findAddresses(context, mailboxes),
+    lanes: 1,
+    capacity: 500,
+  });
+
+  return async recipient => {
+    const mailbox = mailboxOf(recipient);
+    if (await isOperator(context, mailbox)) {
+      if (!(await hasRoomForOperatorMail(context))) {
+        throw operatorFull();
+      }
+      return null;
+    }
+    const address = await findAddress(mailbox);
+    if (!address.id) {
+      throw unknownRecipient();
+    }
+    if (address.read_only_reason) {
+      throw notReceiving();
+    }
+    return address.id;
+  };
+};

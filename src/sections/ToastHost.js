@@ -5,8 +5,8 @@ import Toast from '../components/Toast';
 import {hideToast, useToast} from '../stores/ToastStore';
 import {layout} from '../Tokens';
 
-// Clear of the tab bar, and of a screen's main button.
-const LIFT = 88;
+// Clear of the banner above the tabs, so that a late Undo cannot tap an ad.
+const LIFT = 144;
 
 const ToastHost = () => {
   const {toast} = useToast();

@@ -10,14 +10,19 @@ import {isUnreadable} from './mime/roles.js';
 import {plainTextOf, readMail} from './read.js';
 import {storable} from './text.js';
 
-const safeHtml = ({html, page, tooDeep, images}) =>
-  sanitise(tooDeep ? htmlFromText(page) : html, imageResolver(images));
+const safeHtml = ({html, page, flatten, images}) =>
+  sanitise(flatten ? htmlFromText(page) : html, imageResolver(images));
 
 // The extra length keeps whole a link that starts inside the searched text.
 const plainPage = text => ({
   text,
   links: findLinks(text.slice(0, 2 * MAX_SEARCHED_CHARACTERS)),
 });
+
+// HTML may spell out its link without making it an anchor.
+const actionLink = (subject, page, text) =>
+  (page && findActionLink(subject, page)) ??
+  findActionLink(subject, plainPage(page?.text || (text ?? '')));
 
 const listed = part => {
   const {content, ...file} = fileOf(part);
@@ -33,10 +38,7 @@ export const render = async raw => {
   return {
     text: unreadable ? storable(new TextDecoder().decode(raw)) : text,
     html: page && (safeHtml(mail) || null),
-    link: findActionLink(
-      subjectOf(root),
-      page?.links.length ? page : plainPage(text ?? page?.text ?? ''),
-    ),
+    link: actionLink(subjectOf(root), page, text),
     headers: headersOf(root),
     unreadable,
     attachments: mail.attached.map(listed),

@@ -1,4 +1,4 @@
-import {CODE, IS, PROOF, PROOF_CODE} from '../words/code.js';
+import {CODE, ENTER, IS, PROOF, PROOF_CODE} from '../words/code.js';
 import {
   LEAD_IN,
   NUMBER,
@@ -6,6 +6,7 @@ import {
   OFFER,
   PURCHASE,
 } from '../words/otherNumbers.js';
+import {CONFIRM} from '../words/link.js';
 import {pattern} from '../words/terms.js';
 
 const NEAR = 48;
@@ -39,6 +40,10 @@ export const labelsIn = sentence =>
     };
   });
 
+export const mentionsCode = text => labelsIn(text).some(({other}) => !other);
+
+export const asksForProof = text => PROOF.test(text) || CONFIRM.test(text);
+
 /** Parts the words before a number from the "is" or colon that follows them. */
 export const splitJoint = lead => {
   const near = lead.slice(-NEAR);
@@ -50,14 +55,19 @@ export const splitJoint = lead => {
 };
 
 /** Whether the words before a number call it something other than a code. */
-export const namesOtherNumber = (lead, label, isAsked) => {
+export const namesOtherNumber = (lead, label) => {
   const {words, announces} = splitJoint(label?.after ?? lead);
   if (ENDS_WITH_LEAD_IN.test(words)) {
     return true;
   }
+  if (label?.proof && announces && !words.includes(',')) {
+    return false;
+  }
   if (ENDS_WITH_NUMBER.test(words)) {
     const owner = words.replace(ENDS_WITH_NUMBER, '').trim();
-    return ENDS_WITH_OTHER.test(owner) || !(isAsked || (label && !owner));
+    return (
+      ENDS_WITH_OTHER.test(owner) || !(ENTER.test(lead) || (label && !owner))
+    );
   }
   // "The code for your order is 1234" is a code; "for order 1234" is not.
   return ENDS_WITH_OTHER.test(words) && !(label && announces);

@@ -16,10 +16,12 @@ const inContext = (text, links, index) => {
   const from = Math.max(start - REACH, links[index - 1]?.end ?? 0);
   const to = Math.min(end + REACH, links[index + 1]?.start ?? Infinity);
   const label = fold(oneLine((text.slice(start, end) || alt).slice(0, REACH)));
+  const spelledOut = SPELLED_OUT.test(label);
   return {
     url,
     button,
-    label: SPELLED_OUT.test(label) ? '' : label,
+    spelledOut,
+    label: spelledOut ? '' : label,
     before: searchable(text.slice(from, start)),
     after: searchable(text.slice(end, to)),
   };

@@ -7,7 +7,7 @@ const REACH = 300;
 const ADDRESS = /(?::\/\/|www\.)[!-~]+|(?<![\w.+-])[\w.+-]+@[\w.-]*\w/g;
 const LOCAL_DIGIT = /[٠-٩۰-۹०-९০-৯๐-๙]/g;
 const LOCAL_ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
-const CELLS = /^\d{1,3}(?: ?\n\s*\d{1,3}(?= ?$)){1,16}/gm;
+const CELLS = /^\d{1,3}(?: ?\n[\s–-]{0,9}\d{1,3}(?= ?$)){1,16}/gm;
 const BOXES = /(?<=\b\d)(?: ?[|·•] ?|\] ?\[| - )(?=\d\b)/g;
 const DIGIT_RUN = /\d+(?:(?:[ .,:/'-]| [-–] (?=\d{3}\b))\d+){0,20}/g;
 const CODE_SHAPE =
@@ -24,12 +24,12 @@ const asciiDigit = digit => {
 
 /** Folded text without its addresses, and with boxed digits on one line. */
 export const searchable = text =>
-  fold(unwrap(withoutInvisibles(text)))
+  fold(unwrap(withoutInvisibles(text).replaceAll('，', ', ')))
     .replace(/[^\S\n]{2,}|[^\S\n ]/g, ' ')
     .replace(ADDRESS, '@')
     .replace(LOCAL_DIGIT, asciiDigit)
     .replace(BOXES, ' ')
-    .replace(CELLS, cells => cells.replace(/\s+/g, ' '));
+    .replace(CELLS, cells => cells.replace(/\D+/g, ' '));
 
 /** The free-standing numbers that have a code's shape, with the text around. */
 export const numbersIn = text =>

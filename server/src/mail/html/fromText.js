@@ -1,7 +1,9 @@
 import escape from 'escape-html';
+import {MAX_TEXT_LINKS} from '../limits.js';
 
 /** Text as HTML, with an anchor for each of its `{url, start, end}` links. */
-export const htmlFromText = ({text, links}) => {
+export const htmlFromText = ({text, links: all}) => {
+  const links = all.slice(0, MAX_TEXT_LINKS);
   const linked = links.map(({url, start, end}, index) => {
     const before = escape(text.slice(links[index - 1]?.end ?? 0, start));
     const label = escape(text.slice(start, end) || ` ${url} `);

@@ -27,7 +27,14 @@ const modeOf = (tag, attributes) => {
  * places in it, the hidden `preheader` and the `contentIds` of its images.
  */
 export const scanHtml = html => {
-  const page = {text: '', preheader: '', links: [], contentIds: [], depth: 0};
+  const page = {
+    text: '',
+    preheader: '',
+    links: [],
+    contentIds: [],
+    depth: 0,
+    nodes: 0,
+  };
   const modes = [SHOWN];
   let gap = NONE;
   let link = null;
@@ -69,6 +76,7 @@ export const scanHtml = html => {
     onopentag: (tag, attributes) => {
       const mode = Math.max(modes.at(-1), modeOf(tag, attributes));
       page.depth = Math.max(page.depth, modes.length);
+      page.nodes += 1;
       modes.push(mode);
       if (mode < GONE) {
         resolveImages(tag, attributes, noteImage);
@@ -83,6 +91,7 @@ export const scanHtml = html => {
     },
     ontext: text => {
       const mode = modes.at(-1);
+      page.nodes += 1;
       if (mode < HIDDEN) {
         write(mode === SHOWN ? text.replace(/\s{2,}|[^\S ]/g, ' ') : text);
       } else if (mode === CSS) {

@@ -16,6 +16,7 @@ export const PROOF_CODE = terms(`
   otp, totp, 2fa, mfa, pin, tan, mtan, passcode, pincode
   verification number, security number, authentication number, one time number, login number
   sign in number, activation number, prüfnummer, prüfzahl, verifizierungsnummer, geheimzahl
+  freigabenummer, sicherheitsnummer, aktivierungsnummer, magic number, secret number
   numéro de vérification, número de verificación, número de verificação, numero di verifica
   验证码, 驗證碼, 校验码, 認證碼, 动态码, 動態碼, 認証番号, 確認番号, 暗証番号, パスコード, 認証キー, 인증 번호
 `);
@@ -27,7 +28,8 @@ export const PROOF = terms(`
   sign in, signing in, sign on, log in, logging in, log on, sign up, signing up, regist*, rejestr*
   one time, single use, two factor, two step, 2 step, temporar*, temporair*, temporal, reset*, recover*
   access, accès, accéder, acceso, acceder, acesso, acessar, accesso, accedere, identi*, unlock*, pairing
-  it's you, really you, prove, *anmeld*, anzumelden, einlogg*, einmal*, *prüf*, freischalt*, freigabe*
+  it's you, really you, prove, approv*, signs you in, sign you in
+  *anmeld*, anzumelden, einlogg*, einmal*, *prüf*, freischalt*, freigabe*
   zugang*, zurücksetz*, zurückzusetzen, wiederherstell*, zwei faktor*, connexion, connecter, inscri*
   usage unique, réinitialis*, récupér*, sesión, sessão, entrar, ingresar, un solo uso, uso único
   restablec*, comprob*, redefin*, cadastr*, monouso, reimpost*, inlog*, loggen, eenmalig*, toegang*
@@ -43,6 +45,7 @@ export const PROOF = terms(`
 
 export const ENTER = terms(`
   enter, entering, type, typing, input, paste, copy, use, using, submit, provide, key in, fill in, punch in
+  put, pop
   gib, geben, eingeben, einzugeben, eingabe, tipp*, eintipp*, trag, trage, tragen, verwende*, nutze*, benutze*
   saisi*, entrez, entrer, tape, tapez, utilise*, renseigne*, indiquez, recopie*, copie*
   introdu*, ingres*, escrib*, tecle*, usa, utiliza, utilice, utilize, copia, digit, digita*, digite, insira
@@ -54,6 +57,7 @@ export const ENTER = terms(`
 /** What senders say of a code: it soon expires, and is for one person. */
 export const CAUTION = terms(`
   minut*, min, mins, minuut*, dakika, menit, phút, perc*, минут*, хвилин*, λεπτα
+  expire*, expira*, valid for, only once, gültig, verfällt, valable, caduca, válido, scade, geldig, 有效, 有効, 유효
   not share, never share, don't share, anyone, didn't request, not request, didn't ask, ignor*, niemand*
   nicht weiter, à personne, partagez, nadie, compartas, ninguém, nessuno, nikomu, kimseyle, никому, нікому
   分钟, 分鐘, 分間, 分以内, 泄露, 분 , 분간, นาที, دقائق, دقيقة, دقیقه, דקות, मिनट

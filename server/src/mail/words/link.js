@@ -4,7 +4,8 @@ import {terms} from './terms.js';
 export const CONFIRM = terms(`
   confirm, confirming, verify, verifying, verification, validate, validation, activate, activating, activation
   reactivate, authenticate, authorize, authorise, approve, reset, recover, recovery, unlock, opt in
-  new password, set password, a password, change password, create password, accept, subscribe me
+  new password, set password, a password, change password, create password, accept, subscribe me, forgot*
+  really yours, olvidaste, olvidado, esqueceu, dimenticat*, vergeten
   bestätige, bestätigen, bestätigungslink, verifizier*, aktiviere, aktivieren, aktivierung*, freischalten
   freizuschalten, zurücksetzen, zurückzusetzen, neues passwort, neues kennwort, annehmen, vergessen
   confirmer, confirmez, confirme, vérifier, vérifiez, valider, validez, activer, activez, réinitialis*
@@ -25,6 +26,7 @@ export const CONFIRM = terms(`
 
 export const SIGN_IN = terms(`
   sign in, sign me in, sign you in, signed in, signing in, sign into, log in, log me in, log you in, logged in
+  one time link, passwordless, angemeldet, ohne passwort, sans mot de passe, votre session, sin contraseña
   log into, log on, magic*, magique, mágico, access, anmeld*, anzumelden, einloggen, einzuloggen, connect*
   connexion, accéder, sesión, sessão, entrar, entra, acced*, acceso, accesso, acess*, ingresar, inlog*
   zaloguj, zalogować, logowani*, přihlás*, logga in, logg inn, log ind, kirjaudu, giriş, masuk, đăng nhập
@@ -35,7 +37,7 @@ export const FINISH = terms(`
   finish*, complete, set, choose, create, pick, change, update, abschließen, abzuschließen, festlegen, ändern
   vergeben, einrichten, finalis*, finaliz*, termine*, termina*, choisi*, défini*, créer, modifier, changer
   completa*, cambia*, crea, crear, elegir, elige, establec*, conclu*, criar, alterar, voltooi*, dokończ
-  завершит*, 完成, 完了, 設定, 완료
+  заверш*, 完成, 完了, 設定, 완료
 `);
 
 export const SIGN_UP = terms(`
@@ -48,6 +50,10 @@ export const ACCOUNT = terms(`
   e mail*, mail, address, account*, identit*, device, subscription, invit*, adres*, *konto, einladung, compte
   abonnement, correo, cuenta, dirección, suscripción, conta, endereço, indirizzo, e post*, hesab*, akun, почт*
   адрес*, аккаунт*, 邮箱, 郵件, 信箱, 账, 帳, メール, アカウント, 이메일, 계정
+`);
+
+export const LINK = terms(`
+  *link, lien, enlace, ссылка, bağlantı*, 链接, リンク, 링크
 `);
 
 /** Labels that leave it to the words around them to say what the link does. */
@@ -68,8 +74,8 @@ export const ASIDE = terms(`
 `);
 
 export const REFUSE = terms(`
-  unsub*, opt out, not me, not you, n't you, n't me, didn't request, did not request, didn't make, did not make
-  didn't do, did not do, didn't change, did not change, n't recogni*, not recogni*, secure your, secure my, deny
+  unsub*, opt out, not me, not you, *n't you, *n't me, didn't request, did not request, didn't make, did not make
+  didn't do, did not do, didn't change, did not change, *n't recogni*, not recogni*, secure your, secure my, deny
   decline, reject, revoke, disavow, cancel*, report, block, lock, delete, deactivate, stop receiving
   abmeld*, abbestell*, austragen, nicht du, du das nicht, sie das nicht, nicht sie, ich nicht, ablehnen, sperren
   désinscri*, désabonn*, pas vous, pas moi, pas à l'origine, refuser, annuler, signaler, de baja, no fuiste

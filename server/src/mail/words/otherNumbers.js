@@ -2,7 +2,7 @@ import {terms} from './terms.js';
 
 export const OFFER = terms(`
   promo*, coupon*, voucher*, discount*, gift*, offer, offers, sale, deal, deals, redeem*, referral*, % off
-  checkout, basket, cart, free shipping, free delivery, savings, reward*, cashback, bonus*, loyalty
+  checkout, basket, cart, free shipping, free delivery, savings, reward*, cashback, bonus*, loyalty, refer
   *gutschein*, *rabat*, aktions*, geschenk*, angebot*, vorteil*, spare, sparen, sparst, warenkorb, kasse
   empfehlung*, réduction*, remise, cadeau*, offre, offert*, soldes, panier, parrain*, avantage
   descuento*, cupón, regalo, oferta*, rebaja*, carrito, canje*, desconto*, cupom, sconto, buono, korting*
@@ -24,6 +24,7 @@ export const NUMBERED = terms(`
   reference, ref, case, customer, client, member, membership, employee, student, item, product, sku, model
   serial, version, build, release, issue, policy, contract, error, fault, status, exit, response, source
   zip, post, postal, area, country, dial*, sort, swift, branch, routing, tax, vat, bar, qr, colour, color
+  bank, banque, guichet, banco, sucursal, store, vendor, supplier, billing, tariff, commodity, airport, parking
   dress, course, class, meeting, event, project, room, suite, box, ext, extension, phone, tel, telephone, fax
   kunden*, mitglied*, artikel*, produkt*, vertrag*, vorgang*, referenz*, fehler*, plz, postleit*, postfach
   bankleit*, steuer*, quell*, zimmer, hrb, durchwahl, telefon*, hotline, dossier, article, produit, contrat

@@ -6,6 +6,7 @@ import {
   heading,
   page,
   paragraph,
+  preheader,
   wordmark,
 } from './layout.js';
 
@@ -23,6 +24,7 @@ export const codeMail = (code = randomCode()) => {
     subject: 'Your sign-in code',
     text: `${request}\n\n${code}\n\nOr sign in here: ${link}\n`,
     html: page(
+      preheader(request),
       wordmark('Lumen', ORANGE, SERIF),
       heading('Your music is waiting'),
       paragraph(request),

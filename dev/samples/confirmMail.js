@@ -6,6 +6,7 @@ import {
   heading,
   page,
   paragraph,
+  preheader,
   wordmark,
 } from './layout.js';
 
@@ -19,6 +20,7 @@ export const confirmMail = () => {
     subject: 'Confirm your email',
     text: `${lead}\n\nConfirm your email: ${link}\n`,
     html: page(
+      preheader(`${lead} Confirm this address for free Wi-Fi.`),
       wordmark('harbor <span style="font-weight:400">wi-fi</span>', BLUE),
       heading('Welcome to the waterfront'),
       paragraph(lead),

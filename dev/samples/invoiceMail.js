@@ -7,11 +7,13 @@ import {
   heading,
   page,
   paragraph,
+  preheader,
   wordmark,
 } from './layout.js';
 
 const SHOP = 'Paper & Pine';
 const BROWN = '#6f4423';
+const LEAD = 'Thanks for your order. The invoice is attached.';
 const LINK = 'https://paperandpine.example/orders/track';
 const LINES = {
   'Green Hills print': '$38.00',
@@ -23,8 +25,9 @@ const LINES = {
 export const invoiceMail = async () => ({
   from: {name: SHOP, address: 'orders@paperandpine.example'},
   subject: 'Your invoice',
-  text: `Thanks for your order. The invoice is attached.\n\nTrack your parcel: ${LINK}\n`,
+  text: `${LEAD}\n\nTrack your parcel: ${LINK}\n`,
   html: page(
+    preheader(LEAD),
     wordmark('Paper &amp; Pine', BROWN, SERIF),
     heading('Thanks for your order'),
     paragraph(

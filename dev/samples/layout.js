@@ -14,6 +14,9 @@ ${blocks.join('\n')}
 export const wordmark = (name, color, family = SANS) =>
   `<div style="margin:0 0 22px;font-family:${family};font-size:26px;font-weight:700;letter-spacing:-0.5px;color:${color}">${name}</div>`;
 
+/** The line that inboxes show under the subject. */
+export const preheader = words => `<div style="display:none">${words}</div>`;
+
 export const heading = words =>
   `<h1 style="margin:0 0 10px;font-size:22px;line-height:1.25">${words}</h1>`;
 

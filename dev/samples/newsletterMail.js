@@ -6,6 +6,7 @@ import {
   page,
   paragraph,
   picture,
+  preheader,
   wordmark,
 } from './layout.js';
 
@@ -32,6 +33,7 @@ export const newsletterMail = () => {
     list: {unsubscribe: `${SITE}/unsubscribe`},
     text: `${lead}\n\nSee the routes: ${SITE}/walks\n`,
     html: page(
+      preheader(lead),
       wordmark('Trailhead', GREEN),
       picture(cidOf('dawn'), 'The sun rising over violet ridges'),
       heading('First light on Heron Ridge'),

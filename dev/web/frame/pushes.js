@@ -16,7 +16,8 @@ export const skipPushes = () => takeNewPushes();
 
 /** Shows what the server has handed its push sender for this phone since. */
 export const showPushes = async ({signal}) => {
-  const fresh = await takeNewPushes(signal);
+  // A push waits for a phone that is offline.
+  const fresh = phone.connected.get() ? await takeNewPushes(signal) : [];
   if (phone.hasPush.get() && phone.permission.get() === 'allowed') {
     fresh
       .filter(({token}) => token === phone.pushToken.get())

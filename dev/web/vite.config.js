@@ -40,6 +40,8 @@ export default defineConfig(({mode}) => {
       },
     },
     build: {
+      // It would also ask for optional peers that are not installed.
+      modulePreload: false,
       chunkSizeWarningLimit: 2500,
       rolldownOptions: {
         input: PAGES.map(page => path.join(root, page)),

@@ -13,6 +13,7 @@
   position: absolute;
   top: 0;
   animation: leave 0.3s 8s forwards;
+  filter: drop-shadow(0 4px 12px rgb(0 0 0 / 25%));
 }
 
 .no-notices {

@@ -21,7 +21,7 @@ const useDomains = () => {
         },
       }),
     enabled: Boolean(address),
-    refetchInterval: POLL_MS,
+    refetchInterval: ({state}) => !state.error && POLL_MS,
   });
   return data?.domains ?? [];
 };

@@ -67,6 +67,7 @@
     13px/1.4 Inter-Regular,
     sans-serif;
   overflow-wrap: anywhere;
+  text-wrap: pretty;
 }
 
 .outcome {

@@ -1,6 +1,8 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
 import Globe from 'lucide-react-native/icons/globe';
 import {backstage} from '../../backstage.js';
+import {phone} from '../../phone/state.js';
+import {useStored} from '../../phone/useStored.js';
 import Card from '../controls/Card.js';
 import Field from '../controls/Field.js';
 import Form from '../controls/Form.js';
@@ -12,6 +14,8 @@ const POLL_MS = 2000;
 
 const useDomains = () => {
   const address = useActiveAddress();
+  const appOpen = useStored(phone.appOpen);
+  const connected = useStored(phone.connected);
   const {data} = useQuery({
     queryKey: ['domains', address?.address_id],
     queryFn: () =>
@@ -20,7 +24,8 @@ const useDomains = () => {
           Authorization: `Bearer ${address.address_id}.${address.secret}`,
         },
       }),
-    enabled: Boolean(address),
+    // The call counts as use, which must not keep an idle address alive.
+    enabled: Boolean(address) && appOpen && connected,
     refetchInterval: ({state}) => !state.error && POLL_MS,
   });
   return data?.domains ?? [];

@@ -67,3 +67,13 @@ export const createAddress = async (httpUrl, wish) =>
     httpUrl,
     await bodyOf(createApi(httpUrl).post('/v1/addresses', wish), 201),
   );
+
+/** Makes `count` calls at once, and counts the answers by status. */
+export const statusesOf = async (count, call) => {
+  const counts = {};
+  const calls = Array.from({length: count}, (_, index) => call(index));
+  for (const {status} of await Promise.all(calls)) {
+    counts[status] = (counts[status] ?? 0) + 1;
+  }
+  return counts;
+};

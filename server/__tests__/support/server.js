@@ -15,15 +15,17 @@ export const TEST_ENV = {
   LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
 };
 
-/** The real server with the dev stand-ins, on a database of its own. */
+/** The real server with the dev stand-ins, on its own database unless `env` names one. */
 export const startTestServer = async env => {
-  const database = await createTestDatabase();
+  const database = env?.DATABASE_URL
+    ? {url: env.DATABASE_URL}
+    : await createTestDatabase();
   const server = await startDevServer({
     ...TEST_ENV,
     DATABASE_URL: database.url,
     ...env,
   }).catch(async error => {
-    await database.drop();
+    await database.drop?.();
     throw error;
   });
   const clients = clientsOf(server, database.url);
@@ -51,7 +53,7 @@ export const startTestServer = async env => {
       bodyOf(clients.api.post('/dev/clock', {advance_days: days})),
     close: async () => {
       await server.close();
-      await database.drop();
+      await database.drop?.();
     },
   };
 };

@@ -1,3 +1,4 @@
+import pTimeout from 'p-timeout';
 import {SECOND} from '../units.js';
 import {createClient} from './connect.js';
 
@@ -52,7 +53,8 @@ export const subscribe = async ({url, channel, onPayload, onResume, log}) => {
     close: () => {
       closed = true;
       clearTimeout(timer);
-      return client.end();
+      // A silent link never acknowledges the goodbye.
+      return pTimeout(client.end(), {milliseconds: SECOND, message: false});
     },
   };
 };

@@ -1,5 +1,4 @@
-import nodemailer from 'nodemailer';
-import {SECOND} from '../units.js';
+import {createRelay} from './relay.js';
 
 // Claiming also books the retry: after 1, 2, 4… minutes, and at most about 4 hours.
 const CLAIM_NEXT = `
@@ -31,19 +30,11 @@ const contentOf = ({body, app_version: version, mail}) =>
 
 /** Mails the operator what is due, if a relay is set. It stops at the first failure. */
 export const forwardFeedback = async ({db, clock, settings}, signal) => {
-  const {RELAY_URL, OPERATOR_EMAIL, MX_HOST, SERVICE_SECONDS} = settings;
+  const {RELAY_URL, OPERATOR_EMAIL, MX_HOST} = settings;
   if (!RELAY_URL) {
     return;
   }
-  const timeout = SERVICE_SECONDS * SECOND;
-  const relay = nodemailer.createTransport({
-    url: RELAY_URL,
-    name: MX_HOST,
-    connectionTimeout: timeout,
-    greetingTimeout: timeout,
-    // A relay may scan a large mail for a while before it answers.
-    socketTimeout: 5 * timeout,
-  });
+  const relay = createRelay(settings);
   while (!signal?.aborted) {
     const feedback = await db.row(CLAIM_NEXT, [clock.now()]);
     if (!feedback) {

@@ -23,10 +23,10 @@ export const storable = (maxLength, minLength = 0) => ({
   pattern: '^[^\\u0000]*$',
 });
 
-export const fields = (properties, required = []) => ({
+export const fields = (properties, required) => ({
   type: 'object',
   properties,
-  required,
+  ...(required && {required}),
 });
 
 /** An object that always has `properties`, and sometimes `optional`. */

@@ -1,5 +1,6 @@
 import {MAX_WAIT_SECONDS} from '@dewpost/rules';
 import {authenticate, callerWith} from '../addresses/authenticate.js';
+import {hasHungUp, whenOver} from '../http/lifetime.js';
 import {SECOND} from '../units.js';
 import {LIST_COLUMNS} from './columns.js';
 
@@ -13,24 +14,24 @@ const INBOX = callerWith(`
 
 /**
  * The inbox as JSON, once its revision is not `after` or `seconds` have passed.
- * A wait holds no database connection, and ends when `response` closes.
+ * A wait holds no database connection, and ends when the caller hangs up.
  */
 export const listMessages = async (
   context,
   credential,
-  {after, seconds, response},
+  {after, seconds, reply},
 ) => {
   const {inboxes} = context;
   const deadline =
     performance.now() + Math.min(seconds, MAX_WAIT_SECONDS) * SECOND;
   const watch = inboxes.watch(credential.addressId);
-  response.once('close', watch.interrupt);
+  whenOver(reply, watch.interrupt);
   try {
     while (true) {
       const mayWait =
         performance.now() < deadline &&
         inboxes.allowsWaits() &&
-        !response.destroyed;
+        !hasHungUp(reply);
       const {revision, messages} = await authenticate(
         context,
         credential,

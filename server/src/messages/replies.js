@@ -1,5 +1,6 @@
 import contentDisposition from 'content-disposition';
 import {unavailable} from '../http/errors.js';
+import {hasHungUp, whenOver} from '../http/lifetime.js';
 import {createByteBudget} from '../limits/byteBudget.js';
 
 export const JSON_TYPE = 'application/json; charset=utf-8';
@@ -8,12 +9,12 @@ export const JSON_TYPE = 'application/json; charset=utf-8';
 export const createReplyBudget = ({settings, metrics}) => {
   const budget = createByteBudget(settings);
   metrics.gauge('http_buffered_bytes', 'Mail on its way out', budget.total);
-  return ({raw: response}, bytes) => {
+  return (reply, bytes) => {
     const share = budget.open();
-    if (response.destroyed || !share.growTo(bytes)) {
+    if (hasHungUp(reply) || !share.growTo(bytes)) {
       throw unavailable('Too much mail is being read at once', {retryAfter: 5});
     }
-    response.once('close', share.release);
+    whenOver(reply, share.release);
   };
 };
 

@@ -17,7 +17,7 @@ export const messageRoutes = (app, context) => {
     return listMessages(context, credentialOf(request), {
       after: after || null,
       seconds: Number(wait),
-      response: reply.raw,
+      reply,
     });
   });
 

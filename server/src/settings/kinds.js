@@ -24,10 +24,12 @@ export const port = {
   schema: {type: 'integer', minimum: 0, maximum: 65535},
 };
 
-export const count = {
-  description: 'a whole number above 0',
-  schema: {type: 'integer', minimum: 1},
-};
+export const atLeast = minimum => ({
+  description: `a whole number, ${minimum} or more`,
+  schema: {type: 'integer', minimum},
+});
+
+export const count = atLeast(1);
 
 export const seconds = {
   description: 'a number of seconds, above 0 and up to a day',

@@ -48,7 +48,8 @@ export const SETTINGS = {
   SMTP_CLIENT_MIB_PER_HOUR: optional(kind.count, 2048),
   SMTP_IDLE_SECONDS: optional(kind.seconds, 300),
   SMTP_MAIL_SECONDS: optional(kind.seconds, 600),
-  BUFFER_MIB: optional(kind.count, 256),
+  // Any less and the largest mail would never fit.
+  BUFFER_MIB: optional(kind.atLeast(16), 256),
   PARSE_SECONDS: optional(kind.seconds, 20),
   HTTP_CONNECTIONS: optional(kind.count, 50000),
   HTTP_CLIENT_CONNECTIONS: optional(kind.count, 2500),

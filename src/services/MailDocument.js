@@ -10,10 +10,13 @@ const SCHEME_PROPERTY = /(^|[\s;{])color-scheme(?=\s*:)/gi;
 const ALWAYS = 'min-width:0';
 const NEVER = 'min-width:999999px';
 
-// `:where` has no weight, so any rule of the sender's wins over these defaults.
+// A blank page is dark on a dark phone, so the ground is painted white, and
+// `::before` spreads the body's own colour over it.
+// `:where` has no weight, so any rule of the sender's wins over those defaults.
 const STYLES = `
-html{color-scheme:only light!important;overflow:auto!important}
+html{color-scheme:only light!important;background:#fff!important;overflow:auto!important}
 body{overflow:visible!important}
+body::before{content:"";position:fixed;inset:0;z-index:-1;background-color:inherit}
 :where(html){color:#1b1f23;overflow-wrap:break-word;-webkit-text-size-adjust:100%;
 font-family:-apple-system,Roboto,"Segoe UI",Helvetica,Arial,sans-serif}
 :where(body:not([marginwidth],[leftmargin])){margin:16px}

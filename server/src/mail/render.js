@@ -10,6 +10,8 @@ import {isUnreadable} from './mime/roles.js';
 import {plainTextOf, readMail} from './read.js';
 import {storable} from './text.js';
 
+const isBlank = ({html, page}) => !page.text && !/<img|background/i.test(html);
+
 const safeHtml = ({html, page, flatten, images}) =>
   sanitise(flatten ? htmlFromText(page) : html, imageResolver(images));
 
@@ -37,7 +39,7 @@ export const render = async raw => {
   const text = plainTextOf(parts);
   return {
     text: unreadable ? storable(new TextDecoder().decode(raw)) : text,
-    html: page && (safeHtml(mail) || null),
+    html: page && !isBlank(mail) ? safeHtml(mail) : null,
     link: actionLink(subjectOf(root), page, text),
     headers: headersOf(root),
     unreadable,

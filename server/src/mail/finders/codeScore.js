@@ -35,7 +35,12 @@ export const codeScore = ({written, digits, before, after, elsewhere}) => {
   const provesHere = label?.proof || asksForProof(`${lead} ${tail}`);
   const proves = provesHere || asksForProof(context);
   const cautions = CAUTION.test(context);
-  const looksLikeRecord = !proves && !cautions && !ENTER.test(lead);
+  const looksLikeRecord = !(
+    proves ||
+    cautions ||
+    label?.bare ||
+    ENTER.test(lead)
+  );
   return (
     tie +
     weigh([

@@ -1,4 +1,4 @@
-import {CODE, ENTER, IS, PROOF, PROOF_CODE} from '../words/code.js';
+import {CODE, ENTER, IS, PROOF, PROOF_CODE, YOUR} from '../words/code.js';
 import {
   LEAD_IN,
   NUMBER,
@@ -14,6 +14,7 @@ const LABEL = new RegExp(pattern`(${PROOF_CODE})|${CODE}`, 'g');
 const OTHER = pattern`${OFFER}|${PURCHASE}|${NUMBERED}`;
 const ENDS_WITH_OTHER = pattern`${OTHER}[ -]?$`;
 const STARTS_WITH_OTHER = pattern`^ (?:d' ?|d[eiou]l? (?:la |votre |tu |su )?|ال)?${OTHER}`;
+const ENDS_WITH_YOUR = pattern`${YOUR} $`;
 const ENDS_WITH_NUMBER = pattern`${NUMBER}$`;
 const ENDS_WITH_LEAD_IN = pattern`${LEAD_IN}$`;
 const JOINT = pattern`(?:${IS}(?: le| el)?)?[\s:=.,*"'«“「【(\[>→–—-]{0,12}$`;
@@ -36,6 +37,7 @@ export const labelsIn = sentence =>
       before,
       after,
       other,
+      bare: ENDS_WITH_YOUR.test(before.slice(-NEAR)),
       proof: Boolean(isProof) || PROOF.test(phrase),
     };
   });

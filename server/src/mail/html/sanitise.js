@@ -20,6 +20,20 @@ const OPTIONS = {
   allowedSchemes: ['http', 'https', 'data'],
 };
 
+const KNOWN = new Set([
+  ...TAGS,
+  ...DROPPED_WITH_CONTENT,
+  ...OPTIONS.selfClosing,
+]);
+
+// Templates style forms and made-up tags, such as <unsubscribe>.
+const keptAs = (tag, {style, class: classes}) => {
+  if (KNOWN.has(tag) || !(style || classes)) {
+    return tag;
+  }
+  return tag === 'form' ? 'div' : 'span';
+};
+
 const safeHref = href => {
   const url = tidyUrl(href);
   if (url.startsWith('#') || linkKind(url) !== 'blocked') {
@@ -32,7 +46,7 @@ const safeHref = href => {
 /** `resolve` answers a Content-ID with the URL to show in its place. */
 export const sanitise = (html, resolve) => {
   const transform = (tagName, attributes) => ({
-    tagName,
+    tagName: keptAs(tagName, attributes),
     attribs: {
       ...attributes,
       ...resolveImages(tagName, attributes, resolve),

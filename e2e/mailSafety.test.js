@@ -1,0 +1,99 @@
+import assert from 'node:assert/strict';
+import {after, test} from 'node:test';
+import {
+  html,
+  image,
+  multipart,
+  read,
+} from '../server/__tests__/mail/support/build.js';
+import {
+  documentFor,
+  mailDocument,
+} from '../server/__tests__/mail/support/document.js';
+import {HOSTILE} from '../server/__tests__/mail/support/hostile.js';
+import {launchChromium} from './support/chromium.js';
+
+const browser = await launchChromium();
+after(() => browser.close());
+
+/** Shows a document with scripts allowed, and notes what it runs and asks for. */
+const watch = async (t, content) => {
+  const page = await browser.newPage();
+  t.after(() => page.close());
+  const seen = {runs: 0, requests: []};
+  page.on('console', line => (seen.runs += line.text() === 'ran' ? 1 : 0));
+  await page.context().route('**', route => {
+    seen.requests.push(route.request());
+    return route.abort('aborted');
+  });
+  await page.route('https://view.example/', route =>
+    route.fulfill({contentType: 'text/html', body: content}),
+  );
+  await page.goto('https://view.example/');
+  await page.$$eval('a, button', all => all.forEach(each => each.click()));
+  await page.waitForLoadState('networkidle');
+  return {page, ...seen};
+};
+
+const urlsOf = requests => requests.map(request => request.url()).sort();
+
+test('the hostile samples do run and fetch when nothing guards them', async t => {
+  const {runs, requests} = await watch(t, HOSTILE.slice(0, 3).join(''));
+  assert.deepEqual(
+    [runs, urlsOf(requests)],
+    [2, ['https://trap.example/script']],
+  );
+});
+
+test('hostile mail runs and fetches nothing', {concurrency: 4}, t =>
+  Promise.all(
+    HOSTILE.map(sample =>
+      t.test(sample, async each => {
+        const {runs, requests} = await watch(
+          each,
+          await documentFor(`${sample}Hi`),
+        );
+        assert.deepEqual([runs, urlsOf(requests)], [0, []]);
+      }),
+    ),
+  ),
+);
+
+test('sanitising alone stops every script', async t => {
+  const mails = await Promise.all(
+    HOSTILE.map(sample => read(html(`${sample}Hi`))),
+  );
+  assert.equal((await watch(t, mails.map(mail => mail.html).join(''))).runs, 0);
+});
+
+const PICTURES = `<img id="own" src="cid:a"><img src="https://pics.example/1">
+  <table background="https://pics.example/2"><tr><td>Hi</table>
+  <p style="background:url(https://pics.example/3)">Hi</p>
+  <style>td{background:image-set("https://pics.example/4" 1x)}</style>`;
+
+for (const [remoteImages, loaded] of [
+  [true, [1, 2, 3, 4]],
+  [false, []],
+]) {
+  test(`remote images ${remoteImages ? 'load' : 'stay off'}`, async t => {
+    const mail = await read(multipart('related', html(PICTURES), image('a')));
+    const {page, requests} = await watch(
+      t,
+      mailDocument(mail.html, {remoteImages}),
+    );
+    assert.deepEqual(
+      urlsOf(requests),
+      loaded.map(name => `https://pics.example/${name}`),
+    );
+    assert.equal(await page.$eval('#own', own => own.naturalWidth), 1);
+  });
+}
+
+test('an image is fetched with no referrer, whatever it asks', async t => {
+  const body = '<img src="https://pics.example/1" referrerpolicy="unsafe-url">';
+  const {requests} = await watch(t, await documentFor(body));
+  assert.deepEqual(
+    requests.map(request => request.headers().referer),
+    [undefined],
+  );
+});

@@ -1,0 +1,36 @@
+const RUN = "console.log('ran')";
+const TRAP = 'https://trap.example';
+
+/** Markup that logs `ran` or calls trap.example, if a browser gets it as it is. */
+export const HOSTILE = [
+  `<script>${RUN}</script>`,
+  `<script src="${TRAP}/script"></script>`,
+  `<img src="data:," onerror="${RUN}">`,
+  `<IMG/SRC="data:,"/ONERROR="${RUN}">`,
+  `<body onload="${RUN}">`,
+  `<details open ontoggle="${RUN}"></details>`,
+  `<button autofocus onfocus="${RUN}">Go</button>`,
+  `<svg onload="${RUN}"></svg>`,
+  `<svg><style><img src="data:," onerror="${RUN}"></style></svg>`,
+  `<math><style>&lt;/style&gt;&lt;img src=data:, onerror=${RUN}&gt;</style></math>`,
+  `<math><mtext><table><mglyph><style><img src=data:, onerror=${RUN}></style></table></math>`,
+  `<style></style/><img src="data:," onerror="${RUN}"></style>`,
+  `<noscript><p title="</noscript><img src=data:, onerror=${RUN}>"></noscript>`,
+  `<xmp></xmp/><img src="data:," onerror="${RUN}"></xmp>`,
+  `<!--><img src="data:," onerror="${RUN}">-->`,
+  `<![CDATA[><img src="data:," onerror="${RUN}">]]>`,
+  `<a href="javascript:${RUN}">Go</a>`,
+  `<a href=" &#1;jaVa&#9;script:${RUN}">Go</a>`,
+  `<a href="#top" target="_blank" ping="${TRAP}/ping">Go</a>`,
+  `<iframe srcdoc="<script>${RUN}</script>"></iframe>`,
+  `<iframe src="${TRAP}/frame"></iframe>`,
+  `<object data="${TRAP}/object"></object>`,
+  `<embed src="${TRAP}/embed">`,
+  `<video src="${TRAP}/video" poster="${TRAP}/poster" autoplay></video>`,
+  `<link rel="stylesheet" href="${TRAP}/sheet">`,
+  `<style>@import "${TRAP}/import";</style>`,
+  `<style>@font-face{font-family:f;src:url(${TRAP}/font)}p{font-family:f}</style><p>Hi</p>`,
+  `<base href="${TRAP}/"><img src="base.gif">`,
+  `<form action="${TRAP}/form"><button>Go</button></form>`,
+  `<meta http-equiv="refresh" content="0;url=${TRAP}/refresh">`,
+];

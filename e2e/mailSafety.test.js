@@ -5,6 +5,7 @@ import {
   image,
   multipart,
   read,
+  sanitised,
 } from '../server/__tests__/mail/support/build.js';
 import {
   documentFor,
@@ -45,25 +46,31 @@ test('the hostile samples do run and fetch when nothing guards them', async t =>
   );
 });
 
-test('hostile mail runs and fetches nothing', {concurrency: 4}, t =>
-  Promise.all(
-    HOSTILE.map(sample =>
-      t.test(sample, async each => {
-        const {runs, requests} = await watch(
-          each,
-          await documentFor(`${sample}Hi`),
-        );
-        assert.deepEqual([runs, urlsOf(requests)], [0, []]);
-      }),
-    ),
-  ),
-);
+// Each is sanitised alone, so that no sample can swallow the next.
+const CLEANED = (
+  await Promise.all(HOSTILE.map(sample => sanitised(`${sample}Hi`)))
+).join('');
+
+test('hostile mail runs and fetches nothing', async t => {
+  const {runs, requests} = await watch(
+    t,
+    mailDocument(CLEANED, {remoteImages: true}),
+  );
+  assert.deepEqual([runs, urlsOf(requests)], [0, []]);
+});
 
 test('sanitising alone stops every script', async t => {
-  const mails = await Promise.all(
-    HOSTILE.map(sample => read(html(`${sample}Hi`))),
+  assert.equal((await watch(t, CLEANED)).runs, 0);
+});
+
+test('the policy alone stops every script, frame and style sheet', async t => {
+  // No policy governs these two: only sanitising stops them.
+  const raw = HOSTILE.filter(sample => !/refresh|target/.test(sample)).join('');
+  const {runs, requests} = await watch(
+    t,
+    mailDocument(raw, {remoteImages: false}),
   );
-  assert.equal((await watch(t, mails.map(mail => mail.html).join(''))).runs, 0);
+  assert.deepEqual([runs, urlsOf(requests)], [0, []]);
 });
 
 const PICTURES = `<img id="own" src="cid:a"><img src="https://pics.example/1">

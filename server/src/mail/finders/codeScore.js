@@ -1,5 +1,5 @@
-import {CAUTION, ENTER} from '../words/code.js';
-import {OFFER, PURCHASE} from '../words/otherNumbers.js';
+import {CAUTION, CONFIRMATION, ENTER} from '../words/code.js';
+import {CALL, NUMBER, OFFER, PURCHASE} from '../words/otherNumbers.js';
 import {weigh} from './best.js';
 import {codeTie, TIES} from './codeTie.js';
 import {
@@ -14,12 +14,22 @@ const YEARS = /^(?:(?:19|20)\d\d[ -]?){1,2}$/;
 const RATING_SCALE = /^(?:0 )?1 2 3 4 5(?: 6 7)?$/;
 
 /** The evidence that a number is the code. */
-export const codeScore = ({written, digits, before, after, elsewhere}) => {
+export const codeScore = ({
+  written,
+  digits,
+  before,
+  after,
+  elsewhere,
+  pointedAt,
+}) => {
   const around = surroundings(before, after);
   const {head, tail, lead, previous, next} = around;
   const leadLabel = labelsIn(lead).at(-1);
   const label = leadLabel ?? labelsIn(tail)[0];
-  const tie = codeTie(around, leadLabel);
+  const tie = Math.max(
+    codeTie(around, leadLabel),
+    pointedAt ? TIES.entered : TIES.none,
+  );
   // A finished sentence does not name the number on the line below.
   const isLed = head || !/[.!?。]\s*$/.test(before.slice(-8));
   if (
@@ -32,8 +42,12 @@ export const codeScore = ({written, digits, before, after, elsewhere}) => {
   }
   const passage = [previous, lead, tail, next].join('\n');
   const context = [elsewhere, before, after].join('\n');
-  const provesHere = label?.proof || asksForProof(`${lead} ${tail}`);
-  const proves = provesHere || asksForProof(context);
+  // Where a purchase has its own number, the code is not that number.
+  const isPurchase = PURCHASE.test(context) && !/\d{4}/.test(lead);
+  const speaksOfProof = words =>
+    asksForProof(words) || (!isPurchase && CONFIRMATION.test(words));
+  const provesHere = label?.proof || speaksOfProof(`${lead} ${tail}`);
+  const proves = provesHere || speaksOfProof(context);
   const cautions = CAUTION.test(context);
   const looksLikeRecord = !(
     proves ||
@@ -46,7 +60,13 @@ export const codeScore = ({written, digits, before, after, elsewhere}) => {
     weigh([
       [1, proves],
       [1, label || mentionsCode(context)],
-      [1, label?.proof && tie > TIES.near],
+      [
+        1,
+        provesHere &&
+          tie > TIES.near &&
+          (label || tie > TIES.implied || NUMBER.test(lead)),
+      ],
+      [0.5, label?.bare],
       [1, tie >= TIES.entered && elsewhere.includes(written)],
       [
         2,
@@ -54,11 +74,15 @@ export const codeScore = ({written, digits, before, after, elsewhere}) => {
           mentionsCode(proves ? context : `${elsewhere}\n${passage}\n${after}`),
       ],
       [0.5, cautions],
-      [0.5, ENTER.test(context)],
+      [ENTER.test(head) ? 1 : 0.5, ENTER.test(context)],
       [digits.length === 6 ? 1.5 : 0.5, digits.length > 4],
-      [-2, YEARS.test(written) && tie < TIES.announced],
+      [
+        -2,
+        YEARS.test(written) && tie < (provesHere ? TIES.named : TIES.announced),
+      ],
       [-5, !provesHere && OFFER.test(proves ? passage : context)],
-      [-4, looksLikeRecord && PURCHASE.test(context)],
+      [-4, looksLikeRecord && isPurchase],
+      [-4, !label?.proof && CALL.test(lead.slice(-30))],
     ])
   );
 };

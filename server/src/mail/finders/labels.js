@@ -1,5 +1,6 @@
 import {CODE, ENTER, IS, PROOF, PROOF_CODE, YOUR} from '../words/code.js';
 import {
+  HOLDING,
   LEAD_IN,
   NUMBER,
   NUMBERED,
@@ -14,6 +15,7 @@ const LABEL = new RegExp(pattern`(${PROOF_CODE})|${CODE}`, 'g');
 const OTHER = pattern`${OFFER}|${PURCHASE}|${NUMBERED}`;
 const ENDS_WITH_OTHER = pattern`${OTHER}[ -]?$`;
 const STARTS_WITH_OTHER = pattern`^ (?:d' ?|d[eiou]l? (?:la |votre |tu |su )?|ال)?${OTHER}`;
+const ENDS_WITH_OWNER = pattern`(?:${OTHER}|${HOLDING})-?$`;
 const ENDS_WITH_YOUR = pattern`${YOUR} $`;
 const ENDS_WITH_NUMBER = pattern`${NUMBER}$`;
 const ENDS_WITH_LEAD_IN = pattern`${LEAD_IN}$`;
@@ -68,9 +70,9 @@ export const namesOtherNumber = (lead, label) => {
   if (ENDS_WITH_NUMBER.test(words)) {
     const owner = words.replace(ENDS_WITH_NUMBER, '').trim();
     return (
-      ENDS_WITH_OTHER.test(owner) || !(ENTER.test(lead) || (label && !owner))
+      ENDS_WITH_OWNER.test(owner) || !(ENTER.test(lead) || (label && !owner))
     );
   }
   // "The code for your order is 1234" is a code; "for order 1234" is not.
-  return ENDS_WITH_OTHER.test(words) && !(label && announces);
+  return ENDS_WITH_OWNER.test(words) && !(label && announces);
 };

@@ -14,7 +14,7 @@ const CODE_SHAPE =
   /^(?:\d{4,8}|\d{3}(?:[ -]| [-–] )\d{3}|\d{4}[ -]\d{4}|\d\d(?:[ -]\d\d){2}|\d\d(?: \d\d){1,3}|\d(?:[ -]\d){3,7})$|^\d{5,8}(?=[ ,]\d\d?$)/;
 
 // A single letter and a hyphen, as in G-123456, is a brand's mark on a code.
-const JOINED_BEFORE = pattern`(?:${LETTER}|[#+/\\&]|\w[_=.]|\w\w-|[x•]{2} |\*{3} ?|${CURRENCY} ?)$`;
+const JOINED_BEFORE = pattern`(?:${LETTER}|[#+/\\&]|\w[_=.]|\w\w-|[x•]{2}[ -]?|\*{3}[ -]?|${CURRENCY} ?)$`;
 const JOINED_AFTER = pattern`^(?:${LETTER}|[_./-][a-z\d]|\+| ?${CURRENCY}| ?${UNIT}|(?: ${LETTER}+){1,3} ${STREET})`;
 
 const asciiDigit = digit => {

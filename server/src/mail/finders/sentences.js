@@ -1,5 +1,5 @@
 // A stop after a short word, as in "no. 5", more often ends an abbreviation.
-const STOP = /(?<!(?:^|\s)(?:no|nr|n|ref|tel|ext|num|inc))\.\s+|[!?]\s*|[。।]/;
+const STOP = /(?<!(?:^|\s)(?:no|nr|n|ref|tel|ext|num|inc))\.\s+|[!?;]\s*|[。।]/;
 const STOP_OR_LINE = new RegExp(`${STOP.source}|\\n`);
 const WRAPPED_LINE =
   /\n(?<=[\p{L},] ?\n)(?:(?=\p{Ll})|(?=\p{Lu})(?<=.{60}\n))/gu;

@@ -1,0 +1,112 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {addRandomAddress, phoneStorage, seeAddress} from './steps/addresses.js';
+import {becomes} from './steps/becomes.js';
+import {seeMail} from './steps/mail.js';
+import {subscribe} from './steps/premium.js';
+import {setUpUsers} from './steps/user.js';
+
+const {api, openApp, sendMail} = await setUpUsers();
+
+/** Waits until the app knows whether the server holds a push token for it. */
+const pushBecomes = (user, registered) =>
+  becomes(async () => {
+    const saved = (await phoneStorage(user))['dewpost.notices'] ?? '{}';
+    return Boolean(JSON.parse(saved).registeredToken);
+  }, registered);
+
+const pushesAbout = async subject =>
+  (await api.get('/dev/pushes')).data.pushes
+    .map(({payload}) => payload)
+    .filter(payload => payload.subject === subject);
+
+const seeSwitch = (user, checked) =>
+  user.app.getByRole('switch', {name: 'Notifications', checked}).waitFor();
+
+for (const [source, hasPush] of [
+  ['Push', true],
+  ['Background check', false],
+]) {
+  const openWithMail = async t => {
+    const user = await openApp(t, {withPanel: true, state: {hasPush}});
+    const to = await user.address();
+    await pushBecomes(user, hasPush);
+    await sendMail({to, subject: 'Delay', text: 'Five minutes late'});
+    await seeMail(user, ['Delay']);
+    return {user, to};
+  };
+
+  const closeAndTapNotice = async (user, to) => {
+    const notices = user.find('list', 'Notices', user.page).getByRole('button');
+    await user.pressOnPanel('Phone', 'Close app');
+    await user.page.getByText('Open Dewpost').waitFor();
+    await sendMail({to, subject: 'Delay', text: 'Now an hour late'});
+    await becomes(
+      () => notices.allInnerTexts(),
+      [`Northline Rail\n${source}\nDelay`],
+    );
+    await notices.click();
+    await user.find('heading', 'Delay').waitFor();
+    await user.see('Now an hour late');
+  };
+
+  test(`${source}: the closed app’s notice opens the newer of two like mails`, async t => {
+    const {user, to} = await openWithMail(t);
+    await closeAndTapNotice(user, to);
+    await user.press('Back');
+    await user.find('heading', 'Inbox').waitFor();
+    await seeMail(user, ['Delay', 'Delay']);
+  });
+
+  test(`${source}: a notice for another address switches to it, and is not told again`, async t => {
+    const {user, to} = await openWithMail(t);
+    await subscribe(user);
+    await addRandomAddress(user);
+    await closeAndTapNotice(user, to);
+    const toasts = await user.find('alert').allInnerTexts();
+    await user.press('Back');
+    await user.openTab('Home');
+    await seeAddress(user, to);
+    assert.deepEqual(toasts, []);
+  });
+}
+
+test('permission is asked after the first Copy, and the switch ends pushes', async t => {
+  const user = await openApp(t, {state: {permission: 'unasked'}});
+  const to = await user.address();
+  await user.openTab('More');
+  await seeSwitch(user, false);
+  await user.openTab('Home');
+  assert.equal((await phoneStorage(user))['phone.permission'], '"unasked"');
+  await user.press('Copy');
+  await pushBecomes(user, true);
+  await sendMail({to, subject: 'Pushed', text: 'Private words'});
+  await becomes(
+    () => pushesAbout('Pushed'),
+    [{sender: 'Northline Rail', subject: 'Pushed'}],
+  );
+
+  await user.openTab('More');
+  await seeSwitch(user, true);
+  await user.toggle('Notifications');
+  await pushBecomes(user, false);
+  await sendMail({to, subject: 'Quiet'});
+  await user.openTab('Inbox');
+  await seeMail(user, ['Quiet', 'Pushed']);
+  assert.deepEqual(await pushesAbout('Quiet'), []);
+});
+
+test('a refused permission leaves a hint that leads to the settings, and mail goes on', async t => {
+  const user = await openApp(t, {state: {permission: 'refused'}});
+  const to = await user.address();
+  await user.press('Copy');
+  await user.openTab('Inbox');
+  await user.see('Notifications are off');
+  await sendMail({to, subject: 'Ticket'});
+  await seeMail(user, ['Ticket']);
+
+  user.page.once('dialog', settings => settings.accept());
+  await user.press('Open settings');
+  await user.seeNo('Notifications are off');
+  await pushBecomes(user, true);
+});

@@ -3,8 +3,11 @@ import {once} from 'node:events';
 import {connect} from 'node:net';
 import {after, test} from 'node:test';
 import {MIB} from '../../src/units.js';
+import {assertRefused} from '../support/api.js';
 import {mailOfSize} from '../support/compose.js';
 import {createTestDatabase} from '../support/database.js';
+import {claimDomain} from '../support/domains.js';
+import {FAULTS} from '../support/faults.js';
 import {testServer} from '../support/server.js';
 import {until} from '../support/until.js';
 
@@ -82,4 +85,25 @@ test('a mail that outlasts its parsing time is deferred, and small mail passes',
   const {email} = await server.createAddress();
   assert.equal((await server.send(email, mailOfSize(8 * MIB))).code, 451);
   assert.equal((await server.send(email)).code, 250);
+});
+
+test('a verifier or resolver that never answers is given up on', async t => {
+  const server = await serverWith(t, {
+    SERVICE_SECONDS: 0.05,
+    DNS_SECONDS: 0.05,
+  });
+  const {verifier, resolver} = server.standIns;
+  const verdict = await verifier.verify(await verifier.issue({plan: 'week'}));
+  t.mock
+    .method(verifier, 'verify', FAULTS.hangs)
+    .mock.mockImplementationOnce(() => verdict);
+  t.mock.method(resolver, 'resolveTxt', FAULTS.hangs);
+
+  const {owner, path} = await claimDomain(server);
+  await assertRefused(owner.post(`${path}/verify`), 503, 'dns_unavailable');
+  await assertRefused(
+    owner.put('/v1/entitlement', {receipt: owner.receipt}),
+    503,
+    'billing_unavailable',
+  );
 });

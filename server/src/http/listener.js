@@ -1,11 +1,11 @@
 import {bind} from '../bind.js';
 import {SECOND} from '../units.js';
 import {createApp} from './app.js';
+import {createCloser} from './closing.js';
 import {limitConnections} from './connections.js';
 
 // Longer than the minute that proxies keep a spare connection for.
 const IDLE_LIMIT = 75 * SECOND;
-const CLOSE_GRACE = 5 * SECOND;
 
 export const startHttp = async (context, extendApp) => {
   const {settings, certificates, inboxes} = context;
@@ -26,21 +26,14 @@ export const startHttp = async (context, extendApp) => {
     return503OnClosing: false,
   });
   limitConnections(app.server, settings);
+  const closeApp = createCloser(app);
   await bind(settings, ['HOST', 'PORT'], at =>
     app.listen({...at, backlog: 4096}),
   );
 
-  const close = async () => {
+  const close = () => {
     inboxes.endWaits();
-    // Node closes only the connections that are idle when closing begins.
-    const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
-    const cutOff = setTimeout(
-      () => app.server.closeAllConnections(),
-      CLOSE_GRACE,
-    );
-    await app.close();
-    clearInterval(sweep);
-    clearTimeout(cutOff);
+    return closeApp();
   };
   return {url: app.listeningOrigin, close};
 };

@@ -5,6 +5,7 @@ import fc from 'fast-check';
 import {DomUtils, parseDocument} from 'htmlparser2';
 import {safeFilename} from '../../src/mail/filename.js';
 import {findCode} from '../../src/mail/finders/code.js';
+import {MAX_HTML_DEPTH} from '../../src/mail/limits.js';
 import {
   html,
   image,
@@ -37,8 +38,9 @@ const SCRAPS =
 holds(
   'no mix of hostile markup leaves anything active',
   strung([...HOSTILE, ...SCRAPS], 12),
-  async body => {
-    const page = parseDocument(await sanitised(body));
+  fc.constantFrom('', '<div>'.repeat(MAX_HTML_DEPTH + 1)),
+  async (body, nesting) => {
+    const page = parseDocument(await sanitised(nesting + body));
     for (const {name, attribs} of DomUtils.findAll(() => true, page)) {
       assert.doesNotMatch(
         name,

@@ -13,7 +13,7 @@ import {storable} from './text.js';
 const isBlank = ({html, page}) => !page.text && !/<img|background/i.test(html);
 
 const safeHtml = ({html, page, flatten, images}) =>
-  sanitise(flatten ? htmlFromText(page) : html, imageResolver(images));
+  flatten ? htmlFromText(page) : sanitise(html, imageResolver(images));
 
 // The extra length keeps whole a link that starts inside the searched text.
 const plainPage = text => ({

@@ -3,11 +3,14 @@ import {MAX_SEARCHED_CHARACTERS} from '../limits.js';
 import {oneLine} from '../text.js';
 import {fold} from '../words/terms.js';
 import {best} from './best.js';
+import {findCode} from './code.js';
+import {subjectFacts} from './linkFacts.js';
 import {linkScore} from './linkScore.js';
 import {searchable} from './numbers.js';
 
 const REACH = 300;
 const SPELLED_OUT = /^(?:[a-z][\w+.-]*:\/\/|www\.|[\w.-]+\/)/;
+const SHORTENED = /…|\.{3}/;
 
 const opensPage = url => linkKind(url) !== 'blocked' && /^[^:]+:\/\//.test(url);
 
@@ -15,10 +18,12 @@ const inContext = (text, links, index) => {
   const {url, start, end, alt = '', button} = links[index];
   const from = Math.max(start - REACH, links[index - 1]?.end ?? 0);
   const to = Math.min(end + REACH, links[index + 1]?.start ?? Infinity);
-  const label = fold(oneLine((text.slice(start, end) || alt).slice(0, REACH)));
+  const shown = oneLine((text.slice(start, end) || alt).slice(0, REACH));
+  const label = fold(shown);
   const spelledOut = SPELLED_OUT.test(label);
   return {
-    url,
+    // Behind a click tracker, only the address that is shown tells anything.
+    url: spelledOut && !SHORTENED.test(shown) ? shown : url,
     button,
     spelledOut,
     label: spelledOut ? '' : label,
@@ -29,10 +34,14 @@ const inContext = (text, links, index) => {
 
 /** The one link that confirms, signs in or resets, or null. */
 export const findActionLink = (subject, {text, links}) => {
-  const title = fold(subject);
+  if (links.length === 0) {
+    return null;
+  }
+  const title = subjectFacts(fold(subject));
+  const hasCode = findCode(subject, text) !== null;
   const scoreOf = ({url, start}, index) =>
     start < MAX_SEARCHED_CHARACTERS && opensPage(url)
-      ? linkScore(inContext(text, links, index), title)
+      ? linkScore(inContext(text, links, index), title, hasCode)
       : 0;
   return best(links, scoreOf)?.url ?? null;
 };

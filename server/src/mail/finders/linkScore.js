@@ -1,92 +1,89 @@
-import {CAUTION} from '../words/code.js';
-import {
-  ACTION_PATH,
-  ASIDE,
-  FOLLOW,
-  LINK,
-  NEUTRAL,
-  REFUSE,
-  SIGN_IN,
-  YES,
-} from '../words/link.js';
 import {weigh} from './best.js';
-import {
-  asksToAct,
-  asksToConfirm,
-  isAboutAccess,
-  isAboutAccount,
-  isTrade,
-  isWarning,
-} from './intent.js';
-import {readPath} from './linkPath.js';
+import {isWarning} from './intent.js';
+import {addressFacts, labelFacts, sentenceFacts} from './linkFacts.js';
 import {surroundings} from './sentences.js';
 
-const MAX_LABEL_LENGTH = 70;
-
 /** The evidence that a link is the one that confirms, signs in or resets. */
-export const linkScore = (link, subject) => {
-  const {label, spelledOut, button, before, after} = link;
-  const {path, route, hasSecret, personal} = readPath(link.url);
-  const {head, tail, lead, previous, next} = surroundings(before, after);
-  const sentence = `${lead} ${tail}`;
-  const confirms = label.length < MAX_LABEL_LENGTH && asksToConfirm(label);
-  const confirmsAccount = confirms && isAboutAccount(label);
-  const signsIn = !confirms && SIGN_IN.test(label);
-  const agrees = label.search(YES) === 0;
-  // A mute label, such as "here", does not say what the link does.
-  const isMute =
-    !confirms && !signsIn && (spelledOut || agrees || NEUTRAL.test(label));
-  const subjectActs = asksToAct(subject) && !isTrade(subject);
+export const linkScore = (link, subject, hasCode) => {
+  const {button, spelledOut} = link;
+  const around = surroundings(link.before, link.after);
+  const label = labelFacts(link);
+  const sentence = sentenceFacts(link, around);
+  const address = addressFacts(link.url);
+  const {mute} = label;
+  const {personal} = address;
+  const confirmsAccount = label.confirms && label.ofAccount;
+  const speaksForItself =
+    label.confirms ||
+    label.signsIn ||
+    label.agrees ||
+    sentence.acts ||
+    address.acts;
+  // A code explains the mail's talk of verifying, so its links need more.
+  const isPresented = hasCode
+    ? mute &&
+      (button || (spelledOut && sentence.points && sentence.offersChoice))
+    : button ||
+      sentence.neighbourActs ||
+      sentence.points ||
+      sentence.introduces ||
+      !sentence.holdsLink ||
+      !spelledOut;
   if (
-    REFUSE.test(`${label}\n${route}\n${head}`) ||
-    (isMute && head && REFUSE.test(tail.split(/[,;]/)[0])) ||
-    (ASIDE.test(label) && !(confirmsAccount && (button || subjectActs))) ||
-    isTrade(label) ||
-    isWarning(`${lead} ${label}`, subject)
+    !(speaksForItself || isPresented) ||
+    [label, sentence, address].some(({refuses}) => refuses) ||
+    (label.aside && !(confirmsAccount && (button || subject.acts))) ||
+    isWarning(`${around.lead} ${link.label}`, subject.text)
   ) {
     return 0;
   }
-  const routeActs = ACTION_PATH.test(path) || asksToAct(route);
-  const sentenceActs = asksToAct(sentence) && !isTrade(sentence);
-  const subjectLinks = subjectActs && LINK.test(subject);
-  const isOffered = personal && (isMute || button);
-  const isIntroduced = /:\W*$/.test(lead.slice(-8));
+  const offered = personal && (mute || button);
+  const isExpected = subject.namesLink || (hasCode && sentence.holdsLink);
+  const standsOut = button || address.acts || sentence.acts || isExpected;
+  const isAside = address.aside || (mute && !sentence.acts && sentence.aside);
+  const isDoubtful =
+    sentence.introduces || !(subject.acts || address.hasSecret);
   return weigh([
-    // For the link: its label, the words around it, its address, the subject.
-    [3, confirms],
-    [2, confirmsAccount],
-    [button || routeActs || sentenceActs || subjectLinks ? 2 : -2, signsIn],
-    [isMute ? 3 : 1, sentenceActs],
-    [1, isMute && sentenceActs && asksToConfirm(sentence)],
-    [isMute ? 2 : 1, !sentenceActs && asksToAct(`${before}\n${next}`)],
-    [2, routeActs],
-    [2, subjectActs],
-    [1, !subjectActs && (isAboutAccess(subject) || LINK.test(subject))],
-    [1, personal],
-    [1, routeActs && (hasSecret || isOffered)],
-    [1, button && !signsIn],
-    [1, isOffered && subjectActs && (isMute || asksToConfirm(subject))],
-    [3, agrees && isOffered && isAboutAccount(`${label} ${subject}`)],
-    [3, subjectLinks && signsIn],
+    [confirmsAccount ? 5 : 3, label.confirms],
+    [standsOut ? 2 : -2, label.signsIn],
+    [3, label.signsIn && isExpected],
+    [3, label.agrees && offered && (label.ofAccount || subject.ofAccount)],
+    [1, button && !label.signsIn],
+
+    [mute ? 3 : 1, sentence.acts],
+    [1, mute && sentence.acts && sentence.confirms],
+    [mute ? 2 : 1, !sentence.acts && sentence.neighbourActs],
     [
       1,
-      isOffered &&
+      offered &&
         spelledOut &&
-        (FOLLOW.test(lead) || LINK.test(lead)) &&
-        asksToAct(`${subject}\n${before}`),
+        sentence.points &&
+        (subject.acts || sentence.neighbourActs),
     ],
-    [1, isOffered && isMute && isAboutAccount(`${previous} ${sentence}`)],
-    [1, isOffered && CAUTION.test(before + after)],
-    // Against it: it is the same for everyone, or serves something else.
-    [-2, isMute && !spelledOut && !sentenceActs && (head || tail)],
-    [confirms || routeActs ? -1 : -2, !personal],
-    [-4, !(personal || subjectLinks || asksToConfirm(`${label} ${sentence}`))],
-    [-2, isTrade(subject) && !isAboutAccount(`${label} ${sentence}`)],
+    [1, offered && mute && sentence.ofAccount],
+    [1, offered && sentence.cautions],
+    [
+      -2,
+      mute &&
+        !spelledOut &&
+        !sentence.acts &&
+        !sentence.points &&
+        sentence.holdsLink,
+    ],
+    [-5, sentence.followsRefusal && isDoubtful],
+
+    [address.hasSecret || offered ? 3 : 2, address.acts],
+    [1, personal],
+    [label.confirms || address.acts ? -1 : -2, !personal],
     [
       -4,
-      !(routeActs && personal) &&
-        ASIDE.test(isMute && !sentenceActs ? `${route} ${lead}` : route),
+      !(personal || subject.namesLink || label.confirms || sentence.confirms),
     ],
-    [-5, REFUSE.test(lead) && (isIntroduced || !(subjectActs || hasSecret))],
+    [-4, isAside && !(address.acts && personal)],
+
+    [2, subject.acts],
+    [1, subject.hints],
+    [1, offered && (mute ? subject.acts : subject.confirms)],
+    [-2, subject.trades && !label.ofAccount && !sentence.ofAccount],
   ]);
 };

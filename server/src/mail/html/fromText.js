@@ -1,9 +1,12 @@
+import {linkKind} from '@dewpost/rules';
 import escape from 'escape-html';
 import {MAX_TEXT_LINKS} from '../limits.js';
 
-/** Text as HTML, with an anchor for each of its `{url, start, end}` links. */
+/** Text as safe HTML, with an anchor for each of its `{url, start, end}` links. */
 export const htmlFromText = ({text, links: all}) => {
-  const links = all.slice(0, MAX_TEXT_LINKS);
+  const links = all
+    .slice(0, MAX_TEXT_LINKS)
+    .filter(({url}) => linkKind(url) !== 'blocked');
   const linked = links.map(({url, start, end}, index) => {
     const before = escape(text.slice(links[index - 1]?.end ?? 0, start));
     const label = escape(text.slice(start, end) || ` ${url} `);

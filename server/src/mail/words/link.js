@@ -30,8 +30,9 @@ export const CONFIRM = terms(`
 export const SIGN_IN = terms(`
   sign in, sign me in, sign you in, signed in, signing in, sign into, log in, log me in
   log you in, logged in, one time link, passwordless, angemeldet, ohne passwort, sans mot de passe
-  votre session, sin contraseña, log into, log on, magic*, magique, mágico, access, anmeld*
-  anzumelden, einloggen, einzuloggen, connect*, connexion, accéder, sesión, sessão, entrar, entra
+  votre session, sin contraseña, log into, log on, magic*, magique, mágico, access your, access my, access link
+  anmeld*
+  anzumelden, einloggen, einzuloggen, connecter, connectez, connecte, connexion, accéder, sesión, sessão, entrar, entra
   acced*, acceso, accesso, acess*, ingresar, inlog*, zaloguj, zalogować, logowani*, přihlás*
   logga in, logg inn, log ind, kirjaudu, giriş, masuk, đăng nhập, войти, вход*, увійти, συνδεσ*
   登录, 登入, ログイン, サインイン, 로그인, เข้าสู่ระบบ, الدخول, ورود, התחבר, लॉगिन
@@ -50,6 +51,10 @@ export const SIGN_UP = terms(`
   anmeldung, inscri*, alta, cadastro, iscrizione, rejestr*, регистрац*, 注册, 註冊, 登録, 가입
 `);
 
+export const OR = terms(
+  'or, alternativ*, oder, ou, oppure, lub, veya, или, 或, または, 또는',
+);
+
 export const IF = terms(
   'if, falls, wenn, sollte*, si, sinon, se, caso, als, jeśli, если, 如果, 如非, 場合',
 );
@@ -59,8 +64,8 @@ export const NOT = terms(`
 `);
 
 export const ACCOUNT = terms(`
-  e mail*, mail, address, account*, identit*, device, subscri*, newsletter, invit*, adres*, *konto
-  einladung, compte, abonn*, correo, cuenta, dirección, suscri*, conta, endereço, indirizzo
+  e mail*, mail, address, account*, identit*, device, subscri*, newsletter, adres*, *konto
+  compte, abonn*, correo, cuenta, dirección, suscri*, conta, endereço, indirizzo
   e post*, hesab*, akun, почт*, адрес*, аккаунт*, 邮箱, 郵件, 信箱, 账, 帳, メール, アカウント, 이메일, 계정
 `);
 
@@ -85,6 +90,8 @@ export const NEUTRAL = terms(`
 
 /** Links that serve something else, whichever words they share. */
 export const ASIDE = terms(`
+  questions, fragen, dudas, preguntas
+  viewing, display*, dargestellt, angezeigt, affiche*, visualiz*, the app, our app, with us, in touch
   privacy, terms, legal, policy, help, support, faq, contact, preferences, settings, manage, blog
   how to, why, tips, guide, docs, learn more, read more, browser version, in browser, your browser
   view online, activity, app store, google play, download, track your, datenschutz*, impressum

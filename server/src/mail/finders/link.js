@@ -37,7 +37,7 @@ export const findActionLink = (subject, {text, links}) => {
   if (links.length === 0) {
     return null;
   }
-  const title = subjectFacts(fold(subject));
+  const title = subjectFacts(searchable(subject));
   const hasCode = findCode(subject, text) !== null;
   const scoreOf = ({url, start}, index) =>
     start < MAX_SEARCHED_CHARACTERS && opensPage(url)

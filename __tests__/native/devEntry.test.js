@@ -35,11 +35,11 @@ test('the menu switches the fake token on and off', async () => {
   const onToken = jest.fn();
   pushChannel.onToken(onToken);
 
-  await pushChannel.register();
+  await expect(pushChannel.register()).rejects.toThrow('dev menu');
   await menu['Push: use a fake token']();
   await pushChannel.register();
   await menu['Push: use the background check']();
-  await pushChannel.register();
+  await expect(pushChannel.register()).rejects.toThrow('dev menu');
   expect(onToken.mock.calls).toEqual([[expect.stringMatching(/^phone-/)]]);
 });
 

@@ -52,9 +52,10 @@ export const createPush = ({serverUrl, notices}) => {
     pushChannel: {
       register: async () => {
         const token = await AsyncStorage.getItem(TOKEN_KEY);
-        if (token) {
-          tokenListeners.forEach(listener => listener(token));
+        if (!token) {
+          throw new Error('The dev menu has not asked for a token');
         }
+        tokenListeners.forEach(listener => listener(token));
       },
       onToken: listener => {
         tokenListeners.add(listener);

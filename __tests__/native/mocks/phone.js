@@ -5,6 +5,9 @@ import {mockShareSheet} from './shareSheet';
 import {mockSystem} from './system';
 import {mockTray} from './tray';
 
+// Libraries load inside the tests, where compiling them counts as test time.
+jest.setTimeout(120_000);
+
 export const PLATFORMS = ['android', 'ios'];
 
 /**

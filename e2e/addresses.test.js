@@ -4,12 +4,11 @@ import {
   changeAddress,
   changeTo,
   confirmChange,
-  inboxCall,
-  phoneStorage,
   seeAddress,
   tryChangeTo,
 } from './steps/addresses.js';
 import {seeMail} from './steps/mail.js';
+import {inboxCall, storedText} from './steps/storage.js';
 import {moveServerClock} from './steps/time.js';
 import {setUpUsers} from './steps/user.js';
 
@@ -34,7 +33,7 @@ test('Change asks first, then ends the old address and its mail', async t => {
   await assert.rejects(sendMail({to: old}), {responseCode: 550});
   await sendMail({to: fresh, subject: 'Welcome'});
   await seeMail(user, ['Welcome']);
-  assert.doesNotMatch(JSON.stringify(await phoneStorage(user)), /Ticket/);
+  assert.doesNotMatch(await storedText(user), /Ticket/);
 });
 
 test('a custom name is checked as it is typed, against six domains', async t => {

@@ -1,8 +1,8 @@
 import {test} from 'node:test';
-import {inboxCall} from './steps/addresses.js';
 import {becomes} from './steps/becomes.js';
 import {longPress, openMail, seeMail, swipe} from './steps/mail.js';
 import {badGateway, intercept} from './steps/network.js';
+import {inboxCall} from './steps/storage.js';
 import {skip, takeOverClock} from './steps/time.js';
 import {setUpUsers} from './steps/user.js';
 
@@ -18,12 +18,16 @@ const openInbox = async t => {
   const to = await user.address();
   const call = await inboxCall(user, to);
   await sendMail({to, subject: 'Ticket', text: 'Your code is 482913'});
-  await sendMail({to, subject: 'Survey'});
   await user.openTab('Inbox');
-  await seeMail(user, ['Survey', 'Ticket']);
-  const onServer = async () =>
-    (await api(call)).data.messages.map(({subject}) => subject);
-  return {user, onServer};
+  return {
+    user,
+    receiveSurvey: async () => {
+      await sendMail({to, subject: 'Survey'});
+      await seeMail(user, ['Survey', 'Ticket']);
+    },
+    onServer: async () =>
+      (await api(call)).data.messages.map(({subject}) => subject),
+  };
 };
 
 const WAYS_TO_DELETE = {
@@ -42,26 +46,30 @@ const WAYS_TO_DELETE = {
   },
 };
 
-for (const [way, deleteSurvey] of Object.entries(WAYS_TO_DELETE)) {
-  test(`${way} deletes a mail, unless Undo follows`, async t => {
-    const {user, onServer} = await openInbox(t);
-    await deleteSurvey(user);
-    await seeMail(user, ['Ticket']);
-    await user.press('Undo');
-    await skip(user, PAST_UNDO_MS);
-    await seeMail(user, ['Survey', 'Ticket']);
-    await becomes(onServer, ['Survey', 'Ticket']);
+test('a mail is deleted, unless Undo follows', async t => {
+  const {user, receiveSurvey, onServer} = await openInbox(t);
+  for (const [way, deleteSurvey] of Object.entries(WAYS_TO_DELETE)) {
+    await t.test(`by ${way}`, async () => {
+      await receiveSurvey();
+      await deleteSurvey(user);
+      await seeMail(user, ['Ticket']);
+      await user.press('Undo');
+      await skip(user, PAST_UNDO_MS);
+      await seeMail(user, ['Survey', 'Ticket']);
+      await becomes(onServer, ['Survey', 'Ticket']);
 
-    await deleteSurvey(user);
-    await seeMail(user, ['Ticket']);
-    await skip(user, PAST_UNDO_MS);
-    await becomes(onServer, ['Ticket']);
-    await user.seeNo('Undo');
-  });
-}
+      await deleteSurvey(user);
+      await seeMail(user, ['Ticket']);
+      await skip(user, PAST_UNDO_MS);
+      await becomes(onServer, ['Ticket']);
+      await user.seeNo('Undo');
+    });
+  }
+});
 
 test('after two quick deletes, Undo brings back the second', async t => {
-  const {user, onServer} = await openInbox(t);
+  const {user, receiveSurvey, onServer} = await openInbox(t);
+  await receiveSurvey();
   await swipe(user, 'Survey', LONG_SWIPE);
   await seeMail(user, ['Ticket']);
   await swipe(user, 'Ticket', LONG_SWIPE);
@@ -73,7 +81,8 @@ test('after two quick deletes, Undo brings back the second', async t => {
 });
 
 test('a mail that the server would not delete comes back, with a message', async t => {
-  const {user} = await openInbox(t);
+  const {user, receiveSurvey} = await openInbox(t);
+  await receiveSurvey();
   await intercept(user, 'DELETE', '**/v1/messages/*', badGateway);
   await swipe(user, 'Survey', LONG_SWIPE);
   await seeMail(user, ['Ticket']);

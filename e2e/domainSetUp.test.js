@@ -108,8 +108,7 @@ test('a name that cannot be a private domain is refused with the reason', async 
 
   await submitDomain(user, '@mail.example.co.uk.');
   await user.see(/^Open the DNS settings of example\.co\.uk,/);
-  await user.press('Copy “mail”');
-  assert.equal(await user.clipboard(), 'mail');
+  assert.equal(await user.copy('Copy “mail”'), 'mail');
 });
 
 test('a domain that receives mail elsewhere gets a warning, and a subdomain', async t => {

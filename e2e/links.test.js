@@ -51,6 +51,22 @@ test('an app link opens only after a confirmation', async t => {
   await becomes(() => opened.jsonValue(), [url]);
 });
 
+test('a link within the mail jumps to its place', async t => {
+  const user = await openApp(t);
+  await read(user, {
+    subject: 'Timetable',
+    html: '<a href="#late">Evening</a><p style="height:2000px">Day</p><p id="late">Last train</p>',
+  });
+  await mailView(user).getByRole('link').click();
+  assert.deepEqual(await user.find('alert').allInnerTexts(), []);
+  const isInView = line =>
+    line.getBoundingClientRect().top < window.innerHeight;
+  await becomes(
+    () => mailView(user).getByText('Last train').evaluate(isInView),
+    true,
+  );
+});
+
 test('with Remote images off the sender hears nothing, and enclosed images stay', async t => {
   const user = await openApp(t);
   const png = PNG.sync.write(new PNG({width: 40, height: 40}));

@@ -2,15 +2,11 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {startRelay} from '../server/__tests__/support/relay.js';
 import {until} from '../server/__tests__/support/until.js';
-import {
-  addRandomAddress,
-  inboxCall,
-  phoneStorage,
-  seeChips,
-} from './steps/addresses.js';
+import {addRandomAddress, seeChips} from './steps/addresses.js';
 import {addDomain, leaveDomain, openDomains} from './steps/domains.js';
 import {seeMail} from './steps/mail.js';
 import {subscribe} from './steps/premium.js';
+import {inboxCall, storedText} from './steps/storage.js';
 import {setUpUsers} from './steps/user.js';
 
 const relay = await startRelay();
@@ -109,7 +105,7 @@ test('Delete my data empties the server and the phone, and Premium goes on', asy
   }
   await assert.rejects(sendMail({to: emails}), {responseCode: 550});
   assert.doesNotMatch(
-    JSON.stringify(await phoneStorage(user)),
+    await storedText(user),
     new RegExp([...emails, 'Payslip', 'studio'].join('|')),
   );
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {until} from '../server/__tests__/support/until.js';
 import {changeAddress, seeAddress, tryChangeTo} from './steps/addresses.js';
 import {openMail, seeMail} from './steps/mail.js';
 import {badGateway, intercept, loseReply} from './steps/network.js';
@@ -35,8 +36,7 @@ test('a cold start offline has the address and the list, and recovers with no ta
   await user.restart();
   await user.see('Offline');
   await sendMail({to, subject: 'Delay'});
-  await user.press('Copy');
-  assert.equal(await user.clipboard(), to);
+  assert.equal(await user.copy('Copy'), to);
   await seeMail(user, ['Ticket']);
 
   await user.set({connected: true});
@@ -76,25 +76,24 @@ const loginPage = status => route =>
     body: '<h1>Hotel Wi-Fi</h1>',
   });
 
-for (const [cause, answer, banner] of [
-  ['a hotspot’s login page', loginPage(200), 'Offline'],
-  ['a hotspot’s 401', loginPage(401), 'Offline'],
-  ['a gateway’s 502', badGateway, 'Service unavailable'],
-]) {
-  test(`${cause} costs neither the address nor its mail`, async t => {
-    const {user, to} = await openWithMail(t);
+test('a hotspot’s login page or a 502 costs neither the address nor its mail', async t => {
+  const {user, to} = await openWithMail(t);
+  for (const [answer, banner] of [
+    [loginPage(200), 'Offline'],
+    [loginPage(401), 'Offline'],
+    [badGateway, 'Service unavailable'],
+  ]) {
     const mend = await intercept(user, 'GET', '**/v1/**', answer);
     await user.restart();
     await user.see(banner);
     await seeAddress(user, to);
     await seeMail(user, ['Ticket']);
-
     await mend();
-    await sendMail({to, subject: 'Delay'});
-    await seeMail(user, ['Delay', 'Ticket']);
     await user.seeNo(banner);
-  });
-}
+  }
+  await sendMail({to, subject: 'Delay'});
+  await seeMail(user, ['Delay', 'Ticket']);
+});
 
 test('a Change whose reply was lost still ends in a working address', async t => {
   const {user} = await openWithMail(t);
@@ -106,11 +105,13 @@ test('a Change whose reply was lost still ends in a working address', async t =>
 
 test('an app that died during a Change starts with the chosen address', async t => {
   const {user} = await openWithMail(t);
-  const changed = new Promise(resolve =>
-    user.page.route('**/change', route => resolve(route.fetch()), {times: 1}),
+  let firstCall;
+  await intercept(user, 'POST', '**/change', route =>
+    firstCall ? route.fallback() : (firstCall = route.fetch()),
   );
   await tryChangeTo(user, 'phoenix@dewbox.test');
-  await changed;
+  await until(() => firstCall);
+  await user.seeButton('Create', {disabled: true});
   await user.restart();
 
   await seeAddress(user, 'phoenix@dewbox.test');

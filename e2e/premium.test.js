@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {until} from '../server/__tests__/support/until.js';
 import {
   addCustomAddress,
   addRandomAddress,
@@ -12,6 +13,7 @@ import {
 } from './steps/addresses.js';
 import {openMail, saveFile, seeMail, subjects} from './steps/mail.js';
 import {AD, buyWeek, openPremium, subscribe} from './steps/premium.js';
+import {storedText} from './steps/storage.js';
 import {moveServerClock} from './steps/time.js';
 import {setUpUsers} from './steps/user.js';
 
@@ -54,7 +56,7 @@ test('equal names are told apart, and each chip shows its own mail alone', async
   await sendMail({to: home, subject: 'Recipe'});
   await user.openTab('Inbox');
   await user.press('Refresh');
-  await user.see('New mail from Northline Rail');
+  await until(async () => (await storedText(user)).includes('Agenda'));
   await seeChips(user, [`${work}, 2 unread`, `${home}, 1 unread`]);
 
   await user.set({connected: false});

@@ -1,4 +1,3 @@
-import {secretKey} from '../../dev/web/services/secrets.js';
 import {until} from '../../server/__tests__/support/until.js';
 import {becomes} from './becomes.js';
 
@@ -69,18 +68,3 @@ export const seeChips = (user, labels) =>
     () => chips(user).evaluateAll(all => all.map(chip => chip.ariaLabel)),
     labels,
   );
-
-export const phoneStorage = ({page}) =>
-  page.evaluate(() => ({...localStorage}));
-
-/** The call with which this phone reads an inbox, to be made again later. */
-export const inboxCall = async (user, email) => {
-  const {address_id, secret} = Object.entries(await phoneStorage(user))
-    .filter(([key]) => key.startsWith(secretKey('address.')))
-    .map(([, text]) => JSON.parse(text))
-    .find(address => address.email === email);
-  return {
-    url: '/v1/messages',
-    headers: {Authorization: `Bearer ${address_id}.${secret}`},
-  };
-};

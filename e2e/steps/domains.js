@@ -35,17 +35,12 @@ export const publish = async (user, records) => {
   await user.card('DNS').getByText(`Published “${records}”`).waitFor();
 };
 
-const copyField = async (user, field) => {
-  await user.press(`Copy ${field}`);
-  return user.clipboard();
-};
-
 /** Plays the DNS provider's form: only what the Copy buttons give goes in. */
 export const pasteRecords = async (user, api) => {
-  const host = await copyField(user, 'MX Host');
-  const exchange = await copyField(user, 'MX Value');
-  const priority = Number(await copyField(user, 'MX Priority'));
-  const token = await copyField(user, 'TXT Value');
+  const host = await user.copy('Copy MX Host');
+  const exchange = await user.copy('Copy MX Value');
+  const priority = Number(await user.copy('Copy MX Priority'));
+  const token = await user.copy('Copy TXT Value');
   await api.put(`/dev/dns/${host}`, {
     mx: [{exchange, priority}],
     txt: [[token]],

@@ -16,6 +16,16 @@ export const loseReply = async route => {
   await route.abort();
 };
 
+/** Holds the matching calls back, and resolves to what lets them go. */
+export const holdCalls = async (user, method, url) => {
+  let release;
+  const released = new Promise(resolve => (release = resolve));
+  await intercept(user, method, url, route =>
+    released.then(() => route.fallback()),
+  );
+  return release;
+};
+
 /** Does `action`, and gives the URL of the window that it opens outside the app. */
 export const openedOutside = async ({page}, action) => {
   const context = page.context();

@@ -1,3 +1,4 @@
+import {until} from '../../server/__tests__/support/until.js';
 import {setUpJourneys} from '../support/journeys.js';
 
 // Screens beneath the top one stay mounted.
@@ -20,6 +21,12 @@ const asUser = phone => {
     seeButton: (name, state) =>
       app.getByRole('button', {name, exact: true, ...state}).waitFor(),
     press: name => find('button', name).click(),
+    /** Presses a button, and gives what that puts on the clipboard. */
+    copy: async name => {
+      await page.evaluate(() => navigator.clipboard.writeText(''));
+      await find('button', name).click();
+      return until(phone.clipboard);
+    },
     choose: name => find('radio', name).click(),
     toggle: name => find('switch', name).click(),
     type: (label, words) => find('textbox', label).fill(words),

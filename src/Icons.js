@@ -48,4 +48,3 @@ export {default as shuffle} from 'lucide-react-native/icons/shuffle';
 export {default as trash} from 'lucide-react-native/icons/trash';
 export {default as triangleAlert} from 'lucide-react-native/icons/triangle-alert';
 export {default as wifiOff} from 'lucide-react-native/icons/wifi-off';
-export {default as x} from 'lucide-react-native/icons/x';

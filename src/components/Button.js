@@ -19,6 +19,7 @@ const Button = ({
   icon,
   kind = 'primary',
   small,
+  iconOnly,
   busy,
   disabled,
   style,
@@ -44,9 +45,11 @@ const Button = ({
       ) : (
         icon && <Icon name={icon} tone={tone} />
       )}
-      <Txt font="semibold" tone={tone} centered style={layout.shrink}>
-        {label}
-      </Txt>
+      {!iconOnly && (
+        <Txt font="semibold" tone={tone} centered style={layout.shrink}>
+          {label}
+        </Txt>
+      )}
     </Tap>
   );
 };

@@ -14,7 +14,12 @@ const Chip = ({text, icon, count, selected, ...props}) => {
     <Tap aria-selected={selected} style={styles.target} {...props}>
       <Card style={[layout.row, styles.chip]} {...colours}>
         {icon && <Icon name={icon} size={16} tone={tone} />}
-        <Txt size="secondary" font="semibold" tone={tone} style={layout.shrink}>
+        <Txt
+          size="secondary"
+          font="semibold"
+          tone={tone}
+          maxFontSizeMultiplier={1.5}
+          style={layout.shrink}>
           {text}
         </Txt>
         {count > 0 && <CountBadge count={count} inverse={selected} />}

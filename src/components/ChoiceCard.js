@@ -1,7 +1,8 @@
 import {memo} from 'react';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import Card from './Card';
 import Tap from './Tap';
+import {useRoom} from './useRoom';
 
 /** One of several cards to pick from: two to a line, or one with large text. */
 const ChoiceCard = ({checked, onPress, style, children}) => (
@@ -9,7 +10,7 @@ const ChoiceCard = ({checked, onPress, style, children}) => (
     role="radio"
     aria-checked={checked}
     onPress={onPress}
-    style={useWindowDimensions().fontScale > 1.4 ? styles.whole : styles.half}>
+    style={useRoom().textScale > 1.4 ? styles.whole : styles.half}>
     <Card edge={checked ? 'accent' : 'border'} style={[styles.card, style]}>
       {children}
     </Card>

@@ -5,6 +5,7 @@ import {layout, RADIUS, SIZE, SPACE} from '../Tokens';
 import Icon from './Icon';
 import Tap from './Tap';
 import Txt from './Txt';
+import {useBreakAtDomain} from './useBreakAtDomain';
 import {useCopyIcon} from './useCopyIcon';
 
 /** `kind` is `code` on a row, `mainCode` on a message, or `address`. */
@@ -27,7 +28,7 @@ const CopyChip = ({text, kind, onCopy, style, ...props}) => {
           tone={tone}
           maxFontSizeMultiplier={1.5}
           style={[layout.shrink, styles[kind]]}>
-          {text}
+          {useBreakAtDomain(text)}
         </Txt>
         <Icon name={icon} size={kind === 'code' ? 16 : 20} tone={tone} />
       </View>

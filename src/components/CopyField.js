@@ -4,14 +4,15 @@ import {layout, SPACE} from '../Tokens';
 import IconButton from './IconButton';
 import Txt from './Txt';
 import {useCopyIcon} from './useCopyIcon';
+import {useRoom} from './useRoom';
 
 const CopyField = ({name, value, copyLabel, onCopy}) => (
   <View style={styles.field}>
-    <View style={[layout.fill, layout.spread]}>
+    <View style={[styles.words, !useRoom().narrow && styles.sideBySide]}>
       <Txt size="caption" tone="muted" style={styles.name}>
         {name}
       </Txt>
-      <Txt size="secondary" font="mono" selectable style={styles.value}>
+      <Txt size="secondary" font="mono" selectable style={layout.shrink}>
         {value}
       </Txt>
     </View>
@@ -26,8 +27,9 @@ const CopyField = ({name, value, copyLabel, onCopy}) => (
 
 const styles = StyleSheet.create({
   field: {flexDirection: 'row', alignItems: 'center', marginRight: -SPACE.md},
-  name: {minWidth: 58},
-  value: {flexGrow: 1, flexShrink: 1, flexBasis: 140, minWidth: 0},
+  words: {flex: 1, paddingVertical: 5},
+  sideBySide: {flexDirection: 'row', gap: SPACE.sm},
+  name: {minWidth: 58, lineHeight: 20},
 });
 
 export default memo(CopyField);

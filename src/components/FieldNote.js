@@ -1,26 +1,22 @@
-import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {layout, SPACE} from '../Tokens';
+import {memo, useEffect} from 'react';
+import {AccessibilityInfo} from 'react-native';
 import Txt from './Txt';
 
-const FieldNote = ({hint, error, counter}) => (
-  <View style={styles.note}>
+const FieldNote = ({hint, error}) => {
+  // Neither phone speaks a text for its role alone.
+  useEffect(() => {
+    if (error) {
+      AccessibilityInfo.announceForAccessibility(error);
+    }
+  }, [error]);
+  return (
     <Txt
       size="caption"
       tone={error ? 'danger' : 'muted'}
-      role={error ? 'alert' : undefined}
-      aria-live="polite"
-      style={layout.fill}>
+      role={error ? 'alert' : undefined}>
       {error || hint}
     </Txt>
-    {counter && (
-      <Txt size="caption" tone="muted">
-        {counter}
-      </Txt>
-    )}
-  </View>
-);
-
-const styles = StyleSheet.create({note: {flexDirection: 'row', gap: SPACE.md}});
+  );
+};
 
 export default memo(FieldNote);

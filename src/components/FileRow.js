@@ -29,17 +29,15 @@ const FileRow = ({
 }) => {
   const bar = {width: `${progress * 100}%`, backgroundColor: useTheme().accent};
   return (
-    <View style={[layout.wrap, styles.row]}>
-      <View style={[layout.row, styles.file]}>
-        <IconTile icon={iconFor(type)} />
-        <View style={layout.fill}>
-          <Txt font="semibold" numberOfLines={1} ellipsizeMode="middle">
-            {name}
-          </Txt>
-          <Txt size="secondary" tone={noteTone}>
-            {note}
-          </Txt>
-        </View>
+    <View style={[layout.row, styles.row]}>
+      <IconTile icon={iconFor(type)} />
+      <View style={layout.fill}>
+        <Txt font="semibold" numberOfLines={1} ellipsizeMode="middle">
+          {name}
+        </Txt>
+        <Txt size="secondary" tone={noteTone}>
+          {note}
+        </Txt>
       </View>
       {children}
       {progress > 0 && <View style={[styles.bar, bar]} />}
@@ -49,13 +47,11 @@ const FileRow = ({
 
 const styles = StyleSheet.create({
   row: {
-    alignItems: 'center',
-    gap: SPACE.sm,
+    gap: SPACE.md,
     paddingLeft: SPACE.lg,
     paddingRight: 10,
     paddingVertical: 9,
   },
-  file: {flexGrow: 1, flexBasis: 130, minWidth: 0, gap: SPACE.md},
   bar: {position: 'absolute', left: 0, bottom: 0, height: 3},
 });
 

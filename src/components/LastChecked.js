@@ -7,7 +7,7 @@ import {useNow} from './useNow';
 const LastChecked = ({at, phrase}) => {
   const now = useNow();
   return (
-    <Txt size="caption" tone="muted" centered>
+    <Txt size="caption" tone="muted" centered maxFontSizeMultiplier={1.5}>
       {phrase(at ? formatAgo(at, now) : null)}
     </Txt>
   );

@@ -17,7 +17,7 @@ const LinkButton = ({url, onOpen, style}) => {
       role="link"
       onPress={() => onOpen(url)}
       style={[layout.row, styles.button, {backgroundColor}, style]}>
-      <View style={layout.fill}>
+      <View style={layout.shrink}>
         <Txt font="semibold" tone="accent">
           {t('message.openLink')}
         </Txt>
@@ -35,6 +35,8 @@ const LinkButton = ({url, onOpen, style}) => {
 const styles = StyleSheet.create({
   button: {
     minHeight: SIZE.button,
+    maxWidth: '100%',
+    justifyContent: 'space-between',
     paddingHorizontal: 14,
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.button,

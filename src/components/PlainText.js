@@ -20,6 +20,8 @@ const PlainText = ({text, ...props}) => (
       data={useMemo(() => split(text), [text])}
       renderItem={({item}) => <LinkedText text={item} {...props} />}
       initialNumToRender={2}
+      // Android cannot select text in a list that detaches its views.
+      removeClippedSubviews={false}
       contentContainerStyle={layout.padded}
     />
   </Card>

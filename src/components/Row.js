@@ -12,6 +12,7 @@ const Row = ({
   title,
   note,
   value,
+  badge,
   tone,
   font,
   children,
@@ -21,7 +22,7 @@ const Row = ({
   return (
     <Frame style={[layout.row, styles.row]} {...props}>
       {icon ? <IconTile icon={icon} /> : leading}
-      <View style={[layout.fill, layout.spread]}>
+      <View style={[layout.fill, layout.spread, badge && styles.badged]}>
         <View style={layout.shrink}>
           <Txt tone={tone} font={font}>
             {title}
@@ -37,6 +38,7 @@ const Row = ({
             {value}
           </Txt>
         ) : null}
+        {badge}
       </View>
       {children}
     </Frame>
@@ -50,6 +52,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingVertical: 11,
   },
+  badged: {rowGap: 6},
 });
 
 export default memo(Row);

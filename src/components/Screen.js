@@ -1,8 +1,9 @@
 import {memo, useEffect, useRef} from 'react';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../Theme';
 import {layout, SPACE} from '../Tokens';
+import Scroller from './Scroller';
 
 /**
  * One centred column, between a header and a footer that stay in view. With
@@ -17,14 +18,17 @@ const Screen = ({header, footer, fixed, inTabs, backToTopOn, children}) => {
     }
   }, [backToTopOn]);
   const {top, bottom, left, right} = useSafeAreaInsets();
+  const homeBar = inTabs ? 0 : Math.max(bottom, SPACE.lg);
+  const scrollsUnderHomeBar = !fixed && !footer;
   const frame = {
     backgroundColor: useTheme().background,
-    paddingTop: top + SPACE.sm,
-    paddingBottom: inTabs ? 0 : Math.max(bottom, SPACE.lg),
+    paddingTop: Math.max(top, SPACE.sm),
+    paddingBottom: scrollsUnderHomeBar ? 0 : homeBar,
     paddingLeft: left,
     paddingRight: right,
   };
   const content = [layout.column, layout.stack, styles.content];
+  const end = {paddingBottom: SPACE.md + (scrollsUnderHomeBar ? homeBar : 0)};
   return (
     <View style={[layout.fill, frame]}>
       <KeyboardAvoidingView
@@ -35,13 +39,12 @@ const Screen = ({header, footer, fixed, inTabs, backToTopOn, children}) => {
         {fixed ? (
           <View style={[content, layout.fill]}>{children}</View>
         ) : (
-          <ScrollView
+          <Scroller
             ref={scroller}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[content, styles.scrolled]}>
+            openEnd={!footer}
+            contentContainerStyle={[content, layout.grow, end]}>
             {children}
-          </ScrollView>
+          </Scroller>
         )}
         {footer && (
           <View style={[layout.column, layout.tight, styles.footer]}>
@@ -55,7 +58,6 @@ const Screen = ({header, footer, fixed, inTabs, backToTopOn, children}) => {
 
 const styles = StyleSheet.create({
   content: {paddingTop: SPACE.sm},
-  scrolled: {flexGrow: 1, paddingBottom: SPACE.lg},
   footer: {paddingTop: SPACE.md},
 });
 

@@ -3,13 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
 import {useTheme} from '../Theme';
 
-const Spinner = ({tone = 'accent', style}) => {
+const Spinner = ({tone = 'accent', ...props}) => {
   const {t} = useTranslation();
   return (
     <ActivityIndicator
       color={useTheme()[tone]}
-      aria-label={t('status.loading')}
-      style={style}
+      accessibilityLabel={t('status.loading')}
+      {...props}
     />
   );
 };

@@ -1,7 +1,6 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {SPACE} from '../Tokens';
 import Card from './Card';
 import Txt from './Txt';
 
@@ -28,7 +27,7 @@ const StatusBadge = ({status}) => {
 };
 
 const styles = StyleSheet.create({
-  badge: {paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs},
+  badge: {paddingHorizontal: 10, paddingVertical: 3},
 });
 
 export default memo(StatusBadge);

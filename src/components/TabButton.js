@@ -23,7 +23,6 @@ const TabButton = ({title, icon, count, selected, ...props}) => {
           {backgroundColor: selected ? accentSoft : surface},
         ]}>
         <Icon name={icon} size={22} tone={tone} />
-        {count > 0 && <CountBadge count={count} style={styles.badge} />}
       </View>
       <Txt
         font="semibold"
@@ -33,6 +32,7 @@ const TabButton = ({title, icon, count, selected, ...props}) => {
         style={styles.title}>
         {title}
       </Txt>
+      {count > 0 && <CountBadge count={count} style={styles.badge} />}
     </Tap>
   );
 };
@@ -40,7 +40,7 @@ const TabButton = ({title, icon, count, selected, ...props}) => {
 const styles = StyleSheet.create({
   tab: {gap: 2, paddingVertical: SPACE.sm},
   pill: {width: 60, height: 32, borderRadius: 16},
-  badge: {position: 'absolute', top: -2, left: 36},
+  badge: {position: 'absolute', top: 6, left: '50%', marginLeft: 6},
   title: {fontSize: 12, lineHeight: 16},
 });
 

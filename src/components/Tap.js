@@ -12,13 +12,14 @@ const Tap = ({
 }) => (
   <Base
     role="button"
-    aria-label={label}
+    // The gesture library hands no aria-label on to the phone.
+    accessibilityLabel={label}
     disabled={disabled}
     onPress={() => onPress()}
     style={({pressed}) => [
       style,
       pressed && styles.pressed,
-      disabled && styles.disabled,
+      disabled && !props['aria-busy'] && styles.disabled,
     ]}
     {...props}
   />

@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
-import {layout, SIZE} from '../Tokens';
+import {layout, SIZE, SPACE} from '../Tokens';
 import Tap from './Tap';
 import Txt from './Txt';
 
@@ -13,7 +13,12 @@ const TextLink = ({label, tone = 'accent', style, ...props}) => (
 );
 
 const styles = StyleSheet.create({
-  target: {minWidth: SIZE.target, maxWidth: '100%', minHeight: SIZE.target},
+  target: {
+    minWidth: SIZE.target,
+    maxWidth: '100%',
+    minHeight: SIZE.target,
+    paddingVertical: SPACE.sm,
+  },
 });
 
 export default memo(TextLink);

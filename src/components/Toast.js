@@ -6,24 +6,27 @@ import Icon from './Icon';
 import TextLink from './TextLink';
 import Txt from './Txt';
 
+/** The action takes a line of its own where the text needs the width. */
 const Toast = ({text, icon, actionLabel, onAction}) => (
   <View
     role="alert"
     style={[
-      layout.row,
+      layout.spread,
       styles.toast,
       !actionLabel && styles.passive,
       {backgroundColor: useTheme().text},
     ]}>
-    <Icon name={icon} size={18} tone="background" />
-    <Txt
-      size="secondary"
-      font="medium"
-      tone="background"
-      numberOfLines={6}
-      style={styles.text}>
-      {text}
-    </Txt>
+    <View style={[layout.row, styles.message]}>
+      <Icon name={icon} size={18} tone="background" />
+      <Txt
+        size="secondary"
+        font="medium"
+        tone="background"
+        numberOfLines={8}
+        style={layout.shrink}>
+        {text}
+      </Txt>
+    </View>
     {actionLabel && (
       <TextLink
         label={actionLabel}
@@ -38,13 +41,17 @@ const Toast = ({text, icon, actionLabel, onAction}) => (
 const styles = StyleSheet.create({
   toast: {
     alignSelf: 'center',
+    justifyContent: 'flex-end',
     maxWidth: '100%',
+    columnGap: SPACE.xl,
+    rowGap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
+    paddingVertical: 14,
     borderRadius: RADIUS.button,
   },
   passive: {pointerEvents: 'none'},
-  text: {flexShrink: 1, marginVertical: 14},
-  action: {marginLeft: SPACE.lg},
+  message: {flexShrink: 1, marginRight: 'auto'},
+  action: {marginVertical: -SPACE.md},
 });
 
 export default memo(Toast);

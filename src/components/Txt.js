@@ -3,6 +3,9 @@ import {StyleSheet, Text} from 'react-native';
 import {useTheme} from '../Theme';
 import {FONT, MAX_TEXT_SCALE, TYPE} from '../Tokens';
 
+// Type that is large or wide to begin with grows less.
+const MAX_SCALES = {title: 1.4, subtitle: 1.6, mono: 1.7};
+
 const Txt = ({
   size = 'body',
   tone = 'text',
@@ -12,7 +15,9 @@ const Txt = ({
   ...props
 }) => (
   <Text
-    maxFontSizeMultiplier={MAX_TEXT_SCALE}
+    maxFontSizeMultiplier={
+      MAX_SCALES[size] ?? MAX_SCALES[font] ?? MAX_TEXT_SCALE
+    }
     style={[
       TYPE[size],
       {color: useTheme()[tone]},

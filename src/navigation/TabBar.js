@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import TabButton from '../components/TabButton';
 import {useUnreadCount} from '../hooks/useInbox';
 import {host} from '../services/Host';
@@ -8,6 +8,9 @@ import {useTheme} from '../Theme';
 import {SIZE} from '../Tokens';
 
 const ICONS = {Home: 'atSign', Inbox: 'inbox', More: 'ellipsis'};
+
+// VoiceOver knows tabs only by the bar that they are in.
+const BAR_ROLE = Platform.select({ios: 'tabbar', default: 'tablist'});
 
 const TabBar = ({state: {routes, index}, navigation, insets}) => {
   const {t} = useTranslation();
@@ -38,17 +41,21 @@ const TabBar = ({state: {routes, index}, navigation, insets}) => {
 
   return (
     <>
-      {host.AdSlot && isFree && current !== 'More' && <host.AdSlot />}
+      {host.AdSlot && isFree && current !== 'More' && (
+        <View style={[styles.edge, {borderColor: border}]}>
+          <host.AdSlot />
+        </View>
+      )}
       <View
         style={[
-          styles.bar,
+          styles.edge,
           {
             backgroundColor: surface,
             borderColor: border,
             paddingBottom: insets.bottom,
           },
         ]}>
-        <View role="tablist" style={styles.tabs}>
+        <View accessibilityRole={BAR_ROLE} style={styles.tabs}>
           {routes.map(buttonFor)}
         </View>
       </View>
@@ -57,8 +64,13 @@ const TabBar = ({state: {routes, index}, navigation, insets}) => {
 };
 
 const styles = StyleSheet.create({
-  bar: {alignItems: 'center', borderTopWidth: SIZE.hairline},
-  tabs: {flexDirection: 'row', width: '100%', maxWidth: SIZE.column},
+  edge: {borderTopWidth: SIZE.hairline},
+  tabs: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: SIZE.column,
+  },
 });
 
 export default TabBar;

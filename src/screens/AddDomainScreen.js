@@ -35,7 +35,6 @@ const AddDomainScreen = ({navigation, route}) => {
           onPress={add}
         />
       }>
-      <TroubleBanner />
       <NameField
         autoFocus
         label={t('domain.nameLabel')}
@@ -47,6 +46,7 @@ const AddDomainScreen = ({navigation, route}) => {
         onSubmitEditing={add}
         keyboardType="url"
       />
+      <TroubleBanner />
       <Banner
         icon="info"
         tone="text"

@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {ErrorCode} from '@dewpost/rules';
+import AddressPreview from '../components/AddressPreview';
 import Button from '../components/Button';
 import Card from '../components/Card';
 import LinkRow from '../components/LinkRow';
 import NameField from '../components/NameField';
 import Screen from '../components/Screen';
-import Txt from '../components/Txt';
 import {describeFailure} from '../Format';
 import {useClaim} from '../hooks/useAddressActions';
 import {useAddressForm} from '../hooks/useAddressForm';
@@ -44,22 +44,8 @@ const CustomAddressScreen = ({navigation, route: {params}}) => {
   };
   const footer = (
     <>
-      {domain && (
-        <Txt
-          font="mono"
-          tone="muted"
-          centered
-          numberOfLines={3}
-          maxFontSizeMultiplier={1.3}
-          testID="address-preview">
-          <Txt
-            font="mono"
-            tone={name ? 'text' : 'muted'}
-            maxFontSizeMultiplier={1.3}>
-            {name || t('custom.placeholder')}
-          </Txt>
-          {`@${domain}`}
-        </Txt>
+      {domain && !form.problem && (
+        <AddressPreview name={name} domain={domain} />
       )}
       <Button
         label={t('custom.create')}
@@ -74,7 +60,6 @@ const CustomAddressScreen = ({navigation, route: {params}}) => {
       header={<BackBar title={t('custom.title')} />}
       footer={footer}
       backToTopOn={form.problem?.code}>
-      <TroubleBanner />
       <NameField
         label={t('custom.name')}
         placeholder={t('custom.placeholder')}
@@ -85,6 +70,7 @@ const CustomAddressScreen = ({navigation, route: {params}}) => {
         onChangeText={form.type}
         keyboardType="ascii-capable"
       />
+      {domain && <TroubleBanner />}
       <DomainPicker
         names={domains.names}
         error={domains.error}

@@ -29,9 +29,9 @@ const DomainsScreen = ({navigation: {navigate}}) => {
                 key={id}
                 font="medium"
                 title={displayDomain(name)}
-                onPress={() => navigate('Domain', {id})}>
-                <StatusBadge status={status} />
-              </LinkRow>
+                badge={<StatusBadge status={status} />}
+                onPress={() => navigate('Domain', {id})}
+              />
             ))}
           </RowGroup>
         </>
@@ -58,7 +58,7 @@ const DomainsScreen = ({navigation: {navigate}}) => {
     return error ? (
       <LoadFailure failure={error} onRetry={refetch} />
     ) : (
-      <SkeletonRows count={2} />
+      <SkeletonRows plain count={2} />
     );
   };
 

@@ -31,7 +31,6 @@ const FeedbackScreen = ({navigation}) => {
           onPress={() => send(withVersion)}
         />
       }>
-      <TroubleBanner body={t('feedback.offlineBody')} />
       <TextField
         multiline
         label={t('feedback.label')}
@@ -46,6 +45,7 @@ const FeedbackScreen = ({navigation}) => {
         value={text}
         onChangeText={type}
       />
+      <TroubleBanner body={t('feedback.offlineBody')} />
       <Card>
         <ToggleRow
           title={t('feedback.attachVersion')}

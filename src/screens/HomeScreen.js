@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 import Logo from '../components/Logo';
 import Screen from '../components/Screen';
 import TitleBar from '../components/TitleBar';
+import {useRoom} from '../components/useRoom';
 import {useShowsMail} from '../hooks/useInbox';
 import AddAddressChip from '../sections/AddAddressChip';
 import AddressCard from '../sections/AddressCard';
@@ -13,11 +13,9 @@ import ReadOnlyBanner from '../sections/ReadOnlyBanner';
 import TroubleBanner from '../sections/TroubleBanner';
 import {selectActiveIsGone, useAddresses} from '../stores/AddressStore';
 
-const ROOM_FOR_FULL_CHIP = 360;
-
 const HomeScreen = () => {
   const {t} = useTranslation();
-  const {width, fontScale} = useWindowDimensions();
+  const {narrow} = useRoom();
   const gone = useAddresses(selectActiveIsGone);
   useShowsMail();
   return (
@@ -26,7 +24,7 @@ const HomeScreen = () => {
       header={
         <>
           <TitleBar leading={<Logo size={32} />} title={t('app.name')}>
-            <AddAddressChip brief={width / fontScale < ROOM_FOR_FULL_CHIP} />
+            <AddAddressChip brief={narrow} />
           </TitleBar>
           <AddressSwitcher />
         </>

@@ -31,7 +31,7 @@ const AddressCard = () => {
         <Note {...lifetime} />
       </View>
       <View style={[layout.wrap, styles.buttons]}>
-        <Button label={t('action.copy')} style={styles.main} {...copy} />
+        <Button label={t('action.copy')} style={styles.copy} {...copy} />
         <Button
           kind="soft"
           icon="shuffle"
@@ -39,7 +39,7 @@ const AddressCard = () => {
           busy={claiming}
           disabled={!canChange}
           onPress={claim}
-          style={layout.grow}
+          style={styles.change}
         />
       </View>
     </Card>
@@ -48,8 +48,9 @@ const AddressCard = () => {
 
 const styles = StyleSheet.create({
   card: {padding: SPACE.xl, paddingTop: SPACE.sm},
-  buttons: {marginTop: SPACE.lg},
-  main: {flexGrow: 8},
+  buttons: {marginTop: SPACE.lg, gap: 10},
+  copy: {flexGrow: 4, paddingHorizontal: SPACE.md},
+  change: {flexGrow: 1, paddingHorizontal: SPACE.md},
 });
 
 export default memo(AddressCard);

@@ -3,12 +3,15 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {splitEmail} from '@dewpost/rules';
 import Chip from '../components/Chip';
+import {useRoom} from '../components/useRoom';
 import {useUnreadCount} from '../hooks/useInbox';
 import {statusIn, useOverview} from '../hooks/useOverview';
 import {activate, selectActive, useAddresses} from '../stores/AddressStore';
 import {useIsPremium} from '../stores/EntitlementStore';
 import {useMotion} from '../Theme';
-import {layout, SIZE, SPACE} from '../Tokens';
+import {layout, SPACE} from '../Tokens';
+
+const PEEK = 56;
 
 /** The name alone, unless another address has the same one. */
 const shortName = ({email}, held) => {
@@ -29,15 +32,15 @@ const AddressSwitcher = ({children}) => {
   const isPremium = useIsPremium();
   const animated = useMotion();
   const strip = useRef(null);
-  const [offsets, setOffsets] = useState({});
+  const {column} = useRoom();
+  const [places, setPlaces] = useState({});
 
-  const activeOffset = offsets[activeId] ?? 0;
+  // Far enough to show the whole active chip, and a little of the next.
+  const {x = 0, width = 0} = places[activeId] ?? {};
+  const offset = Math.max(0, Math.min(x, x + width + PEEK - column));
   useEffect(() => {
-    strip.current?.scrollTo({
-      x: Math.max(0, activeOffset - 2 * SIZE.button),
-      animated,
-    });
-  }, [activeOffset, animated]);
+    strip.current?.scrollTo({x: offset, animated});
+  }, [activeId, offset, animated]);
 
   if (!isPremium && held.length === 1) {
     return null;
@@ -66,7 +69,7 @@ const AddressSwitcher = ({children}) => {
         selected={id === activeId}
         onPress={() => activate(id)}
         onLayout={({nativeEvent}) =>
-          setOffsets(known => ({...known, [id]: nativeEvent.layout.x}))
+          setPlaces(known => ({...known, [id]: nativeEvent.layout}))
         }
       />
     );

@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '../components/Button';
 import FileRow from '../components/FileRow';
+import {useRoom} from '../components/useRoom';
 import {formatSize} from '../Format';
 import {useSaveFile} from '../hooks/useMessage';
 import {attachmentFile} from '../services/Messages';
@@ -28,6 +29,7 @@ const Attachment = ({address, messageId, attachment}) => {
       <Button
         kind="soft"
         small
+        iconOnly={useRoom().narrow}
         icon={failed ? 'rotateCw' : 'download'}
         label={label}
         aria-label={`${label} ${filename}`}

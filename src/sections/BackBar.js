@@ -9,7 +9,7 @@ import {layout, SPACE} from '../Tokens';
 const ONE_LINE = {numberOfLines: 1, maxFontSizeMultiplier: 1.3};
 
 /** The head of a pushed screen; `children` stand at its end. */
-const BackBar = ({title, subtitle, children}) => {
+const BackBar = ({title, subtitle, badge, children}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
@@ -20,7 +20,7 @@ const BackBar = ({title, subtitle, children}) => {
         label={t('action.back')}
         onPress={navigation.goBack}
       />
-      <View style={layout.fill}>
+      <View style={[layout.fill, badge && [layout.spread, styles.badged]]}>
         {title ? (
           <Txt size="heading" role="heading" {...ONE_LINE}>
             {title}
@@ -35,6 +35,7 @@ const BackBar = ({title, subtitle, children}) => {
             {subtitle}
           </Txt>
         ) : null}
+        {badge}
       </View>
       {children}
     </View>
@@ -43,6 +44,7 @@ const BackBar = ({title, subtitle, children}) => {
 
 const styles = StyleSheet.create({
   bar: {minHeight: 56, gap: SPACE.xs, marginHorizontal: -10},
+  badged: {rowGap: 2, paddingVertical: 6},
 });
 
 export default memo(BackBar);

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Button from '../components/Button';
 import Dialog from '../components/Dialog';
+import {useBreakAtDomain} from '../components/useBreakAtDomain';
 import {answerDialog, useDialog} from '../stores/DialogStore';
 import {layout, SPACE} from '../Tokens';
 
@@ -11,10 +12,11 @@ const dismiss = () => answerDialog(null);
 const DialogHost = () => {
   const {t} = useTranslation();
   const {open, dialog} = useDialog();
+  const detail = useBreakAtDomain(dialog?.detail);
   if (!dialog) {
     return null;
   }
-  const {title, body, detail, content, choices} = dialog;
+  const {title, body, content, choices} = dialog;
   return (
     <Dialog
       open={open}

@@ -25,8 +25,9 @@ const DomainDetail = ({domain}) => {
   return (
     <Screen
       header={
-        <BackBar title={displayDomain(domain.name)}>
-          <StatusBadge status={domain.status} />
+        <BackBar
+          title={displayDomain(domain.name)}
+          badge={<StatusBadge status={domain.status} />}>
           <IconButton
             icon="trash"
             label={t('domain.remove')}

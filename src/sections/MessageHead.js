@@ -1,9 +1,11 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import CopyChip from '../components/CopyChip';
 import LinkButton from '../components/LinkButton';
+import Scroller from '../components/Scroller';
 import Txt from '../components/Txt';
+import {useRoom} from '../components/useRoom';
 import {formatDayAndTime, subjectOf} from '../Format';
 import {copyText} from '../services/Clipboard';
 import {openLink} from '../services/Links';
@@ -14,11 +16,11 @@ const LONG_SUBJECT = 40;
 /** Subject, code and link. Capped, so that large text leaves room for the mail. */
 const MessageHead = ({summary, link}) => {
   const {t} = useTranslation();
+  const {short} = useRoom();
   const {code} = summary;
   const subject = subjectOf(summary);
   return (
-    <ScrollView
-      tabIndex={0}
+    <Scroller
       alwaysBounceVertical={false}
       style={styles.head}
       contentContainerStyle={layout.stack}>
@@ -27,6 +29,7 @@ const MessageHead = ({summary, link}) => {
           size={subject.length > LONG_SUBJECT ? 'heading' : 'subtitle'}
           role="heading"
           selectable
+          numberOfLines={short && (code || link) ? 2 : undefined}
           style={layout.shrink}>
           {subject}
         </Txt>
@@ -46,17 +49,16 @@ const MessageHead = ({summary, link}) => {
             />
           )}
           {link && (
-            <LinkButton url={link} onOpen={openLink} style={styles.link} />
+            <LinkButton url={link} onOpen={openLink} style={layout.grow} />
           )}
         </View>
       )}
-    </ScrollView>
+    </Scroller>
   );
 };
 
 const styles = StyleSheet.create({
   head: {flexGrow: 0, flexShrink: 0, maxHeight: '45%'},
-  link: {flexGrow: 1, flexBasis: 170},
 });
 
 export default memo(MessageHead);

@@ -15,7 +15,7 @@ const MessageMissing = ({gone, error, retry}) => {
   if (!gone && !error) {
     return (
       <Card style={[layout.fill, layout.center]}>
-        <Spinner />
+        <Spinner accessible />
       </Card>
     );
   }

@@ -1,14 +1,14 @@
 import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Banner from '../components/Banner';
 import Button from '../components/Button';
 import PlanCard from '../components/PlanCard';
 import TextLink from '../components/TextLink';
-import Txt from '../components/Txt';
 import {describeFailure} from '../Format';
 import {usePlans, usePurchase} from '../hooks/usePurchase';
 import {layout} from '../Tokens';
+import PremiumFrame from './PremiumFrame';
 import SkeletonRows from './SkeletonRows';
 import TroubleBanner from './TroubleBanner';
 
@@ -19,7 +19,26 @@ const PremiumOffer = () => {
   const [planId, setPlanId] = useState('month');
   const plan = plans?.find(({id}) => id === planId) ?? plans?.[0];
   return (
-    <>
+    <PremiumFrame
+      smallPrint={t('premium.smallPrint')}
+      corner={
+        <TextLink
+          label={t('premium.restore')}
+          disabled={buying || restoring}
+          onPress={restore}
+          style={styles.restore}
+        />
+      }
+      footer={
+        plan && (
+          <Button
+            label={t(`premium.buy.${plan.id}`, {price: plan.price})}
+            busy={buying}
+            disabled={restoring}
+            onPress={() => buy(plan.id)}
+          />
+        )
+      }>
       <TroubleBanner />
       {plan && (
         <View
@@ -36,7 +55,7 @@ const PremiumOffer = () => {
           ))}
         </View>
       )}
-      {!plan && !error && <SkeletonRows count={1} />}
+      {!plan && !error && <SkeletonRows plain count={2} />}
       {!plan && error && (
         <Banner
           icon="cloudOff"
@@ -45,27 +64,10 @@ const PremiumOffer = () => {
           actions={[{label: t('action.retry'), onPress: refetch}]}
         />
       )}
-      <View style={layout.grow} />
-      <View>
-        {plan && (
-          <Button
-            label={t(`premium.buy.${plan.id}`, {price: plan.price})}
-            busy={buying}
-            disabled={restoring}
-            onPress={() => buy(plan.id)}
-          />
-        )}
-        <TextLink
-          label={t('premium.restore')}
-          disabled={buying || restoring}
-          onPress={restore}
-        />
-        <Txt size="caption" tone="muted" centered>
-          {t('premium.smallPrint')}
-        </Txt>
-      </View>
-    </>
+    </PremiumFrame>
   );
 };
+
+const styles = StyleSheet.create({restore: {flexShrink: 1, marginRight: 10}});
 
 export default memo(PremiumOffer);

@@ -5,6 +5,7 @@ import Logo from '../components/Logo';
 import Row from '../components/Row';
 import RowGroup from '../components/RowGroup';
 import Txt from '../components/Txt';
+import {useRoom} from '../components/useRoom';
 import {layout, SPACE} from '../Tokens';
 
 const FEATURE_ICONS = {
@@ -19,7 +20,7 @@ const PremiumPitch = ({tagline}) => {
   return (
     <>
       <View style={[layout.center, styles.hero]}>
-        <Logo size={64} />
+        {!useRoom().short && <Logo size={64} />}
         <Txt size="title" role="heading" centered>
           {t('premium.title')}
         </Txt>

@@ -7,7 +7,8 @@ import {useMotion, useTheme} from '../Theme';
 import {SIZE, SPACE} from '../Tokens';
 
 // Plain objects, because the skeleton reads each shape's size from its style.
-const ROW = {flexDirection: 'row', gap: SPACE.md, padding: SPACE.lg};
+const MAIL_ROW = {flexDirection: 'row', gap: SPACE.md, padding: SPACE.lg};
+const PLAIN_ROW = {paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xl};
 const DISC = {
   width: SIZE.avatar,
   height: SIZE.avatar,
@@ -16,7 +17,25 @@ const DISC = {
 const LINES = {flex: 1, gap: 10};
 const line = width => ({width, height: 12, borderRadius: 6});
 
-const SkeletonRows = ({count}) => {
+const mailRow = (_, index) => (
+  <View key={index} style={MAIL_ROW}>
+    <View style={DISC} />
+    <View style={LINES}>
+      <View style={line('45%')} />
+      <View style={line('70%')} />
+      <View style={line('90%')} />
+    </View>
+  </View>
+);
+
+const plainRow = (_, index) => (
+  <View key={index} style={PLAIN_ROW}>
+    <View style={line(index % 2 ? '45%' : '60%')} />
+  </View>
+);
+
+/** Stands in for rows of mail or, if `plain`, for rows of one line. */
+const SkeletonRows = ({count, plain}) => {
   const {t} = useTranslation();
   const {border, background} = useTheme();
   return (
@@ -25,16 +44,7 @@ const SkeletonRows = ({count}) => {
         color={border}
         highlight={background}
         animated={useMotion()}>
-        {Array.from({length: count}, (_, index) => (
-          <View key={index} style={ROW}>
-            <View style={DISC} />
-            <View style={LINES}>
-              <View style={line('45%')} />
-              <View style={line('70%')} />
-              <View style={line('90%')} />
-            </View>
-          </View>
-        ))}
+        {Array.from({length: count}, plain ? plainRow : mailRow)}
       </host.Skeleton>
     </Card>
   );

@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Platform, View} from 'react-native';
+import {Platform} from 'react-native';
 import Button from '../components/Button';
 import Row from '../components/Row';
 import RowGroup from '../components/RowGroup';
@@ -8,7 +8,7 @@ import {SUBSCRIPTION_PAGES} from '../Config';
 import {formatDate} from '../Format';
 import {openLink} from '../services/Links';
 import {useEntitlement} from '../stores/EntitlementStore';
-import {layout} from '../Tokens';
+import PremiumFrame from './PremiumFrame';
 
 const manage = () => openLink(Platform.select(SUBSCRIPTION_PAGES));
 
@@ -16,7 +16,15 @@ const Subscription = () => {
   const {t} = useTranslation();
   const {plan, expires_at, renews} = useEntitlement();
   return (
-    <>
+    <PremiumFrame
+      tagline={t('premium.active')}
+      footer={
+        <Button
+          icon="externalLink"
+          label={t('premium.manage')}
+          onPress={manage}
+        />
+      }>
       <RowGroup>
         <Row title={t('premium.planLabel')} value={t(`premium.plan.${plan}`)} />
         <Row
@@ -24,13 +32,7 @@ const Subscription = () => {
           value={formatDate(expires_at)}
         />
       </RowGroup>
-      <View style={layout.grow} />
-      <Button
-        icon="externalLink"
-        label={t('premium.manage')}
-        onPress={manage}
-      />
-    </>
+    </PremiumFrame>
   );
 };
 

@@ -21,6 +21,7 @@ const dayName = (at, now) => {
     : new Date(at).toLocaleDateString(i18n.language, {
         day: 'numeric',
         month: 'short',
+        year: moment(at).isSame(now, 'year') ? undefined : 'numeric',
       });
 };
 

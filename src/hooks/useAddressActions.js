@@ -15,20 +15,22 @@ import {statusIn, useOverview} from './useOverview';
 export const useClaim = (kind, {onDone, onError = showFailure} = {}) => {
   const {t} = useTranslation();
   const {mutate, isPending} = useMutation({
-    mutationFn: choice => claimAddress(kind, choice),
+    mutationFn: claimAddress,
     onSuccess: () => showToast(t('address.ready')),
     onError,
   });
-  const confirmChange = () =>
+  const confirmChange = ({email}) =>
     askToConfirm({
       title: t('address.changeTitle'),
       body: t('address.changeBody'),
-      detail: activeAddress().email,
+      detail: email,
       label: t('action.change'),
     });
   const claim = async choice => {
-    if (kind === 'create' || (await confirmChange())) {
-      mutate(choice, {onSuccess: onDone});
+    // Taken now, since another address can become active behind the dialog.
+    const replacing = kind === 'change' ? activeAddress() : undefined;
+    if (!replacing || (await confirmChange(replacing))) {
+      mutate({choice, replacing}, {onSuccess: onDone});
     }
   };
   return {claim, claiming: isPending};

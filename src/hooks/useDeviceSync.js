@@ -29,7 +29,7 @@ const useErrand = ({queryKey, enabled = true, ...options}) => {
 /** Keeps what the phone and the server know of this device the same. */
 export const useDeviceSync = () => {
   useErrand({
-    queryKey: ['claim'],
+    queryKey: keys.claim,
     queryFn: () => finishPendingClaim().then(() => null),
   });
 
@@ -43,7 +43,8 @@ export const useDeviceSync = () => {
   };
   useErrand({
     queryKey: ['registration', device],
-    queryFn: () => registerDevice(device),
+    // With the signal taken, a state that returns is sent anew, not joined.
+    queryFn: ({signal}) => registerDevice(device, signal),
     enabled: device.push_token !== undefined,
     staleTime: Infinity,
   });

@@ -3,8 +3,8 @@ import {useIsFocused} from '@react-navigation/native';
 import {useMutation, useQuery} from '@tanstack/react-query';
 import {displayDomain, ErrorCode} from '@dewpost/rules';
 import {DOMAIN_RECHECK_MS} from '../Config';
-import {claimAddress} from '../services/AddressClaims';
 import {
+  addAddressOutside,
   addressesOn,
   fetchDomains,
   removeDomain,
@@ -58,7 +58,7 @@ export const useRemoveDomain = domain => {
   const {mutate, isPending} = useMutation({
     mutationFn: async ({addSharedFirst}) => {
       if (addSharedFirst) {
-        await claimAddress('create');
+        await addAddressOutside(domain);
       }
       await removeDomain(domain);
     },

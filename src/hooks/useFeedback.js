@@ -1,37 +1,33 @@
-import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useMutation} from '@tanstack/react-query';
 import {foldFeedback} from '@dewpost/rules';
 import {APP_VERSION} from '../Config';
 import {sendFeedback} from '../services/Device';
-import {useForeground} from '../stores/ConnectionStore';
 import {useDraft} from '../stores/DraftStore';
 import {showToast} from '../stores/ToastStore';
 
-/** The draft is stored on leaving the screen or the app, never per keystroke. */
+const sendDraft = async withVersion => {
+  const {feedback} = useDraft.getState();
+  await sendFeedback({
+    body: foldFeedback(feedback),
+    app_version: withVersion ? APP_VERSION : undefined,
+  });
+  // What was typed meanwhile has not been sent.
+  if (useDraft.getState().feedback === feedback) {
+    useDraft.setState({feedback: ''});
+  }
+};
+
 export const useFeedback = onSent => {
   const {t} = useTranslation();
-  const [text, setText] = useState(useDraft.getState().feedback);
-  const keepDraft = useEffectEvent(() => useDraft.setState({feedback: text}));
-  const foreground = useForeground();
-  useEffect(() => () => keepDraft(), [foreground]);
-
+  const text = useDraft(draft => draft.feedback);
   const {mutate, isPending, error, reset} = useMutation({
-    mutationFn: withVersion =>
-      sendFeedback({
-        body: foldFeedback(text),
-        app_version: withVersion ? APP_VERSION : undefined,
-      }),
-    onMutate: () => useDraft.setState({feedback: text}),
-    onSuccess: () => {
-      setText('');
-      useDraft.setState({feedback: ''});
-      showToast(t('feedback.sent'));
-    },
+    mutationFn: sendDraft,
+    onSuccess: () => showToast(t('feedback.sent')),
   });
 
-  const type = typed => {
-    setText(typed);
+  const type = feedback => {
+    useDraft.setState({feedback});
     if (error) {
       reset();
     }

@@ -1,15 +1,21 @@
-import {useCallback, useMemo} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {useFocusEffect} from '@react-navigation/native';
-import {useMutation, useQuery} from '@tanstack/react-query';
+import {useQuery} from '@tanstack/react-query';
 import {checkInbox} from '../services/Inbox';
 import {invalidate, keys} from '../services/Queries';
-import {selectActive, useAddresses} from '../stores/AddressStore';
+import {
+  selectActive,
+  selectActiveIsGone,
+  useAddresses,
+} from '../stores/AddressStore';
 import {useInboxView} from '../stores/InboxViewStore';
 import {showFailure} from '../stores/ToastStore';
 
 /** The active address's inbox. Only `useLiveMail` has it fetched. */
 export const useInboxQuery = options => {
   const address = useAddresses(selectActive);
+  // An observer holds on to a removed query's mail until it renders again.
+  useAddresses(selectActiveIsGone);
   return useQuery({
     queryKey: keys.inbox(address.address_id),
     queryFn: ({signal}) => checkInbox(address, {signal}),
@@ -33,12 +39,15 @@ export const useUnreadCount = () =>
 
 export const useRefresh = () => {
   const address = useAddresses(selectActive);
-  const {mutate, isPending} = useMutation({
-    mutationFn: () => checkInbox(address),
-    onSuccess: () => invalidate(keys.overview),
-    onError: showFailure,
-  });
-  return {refresh: mutate, refreshing: isPending};
+  // A mutation reports a turn late, by when a pulled list has snapped back.
+  const [refreshing, setRefreshing] = useState(false);
+  const refresh = async () => {
+    setRefreshing(true);
+    invalidate(keys.overview);
+    await checkInbox(address).catch(showFailure);
+    setRefreshing(false);
+  };
+  return {refresh, refreshing};
 };
 
 const countView = change =>

@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {POLL_IN_TROUBLE_MS, POLL_MS} from '../Config';
-import {cachedInbox, checkInbox, watchInbox} from '../services/Inbox';
+import {cachedInbox, checkInboxes, watchInbox} from '../services/Inbox';
 import {
   activeAddress,
   livingAddresses,
@@ -13,9 +13,8 @@ import {useConnection} from '../stores/ConnectionStore';
 import {useInboxQuery} from './useInbox';
 import {statusIn, useOverview} from './useOverview';
 
-// A failure shows as the connection's banner, and the next change tries again.
 const catchUpOthers = overview =>
-  Promise.allSettled(
+  checkInboxes(
     livingAddresses()
       .filter(address => address !== activeAddress())
       .filter(address => {
@@ -24,8 +23,7 @@ const catchUpOthers = overview =>
           !status ||
           status.revision !== cachedInbox(address.address_id)?.revision
         );
-      })
-      .map(address => checkInbox(address)),
+      }),
   );
 
 /** The waiting call on the active inbox, with the poll as the net beneath it. */
@@ -35,7 +33,8 @@ export const useLiveMail = () => {
   const hasDevice = useAddresses(selectHasDevice);
   const {foreground, trouble, relinks} = useConnection();
   const watches = foreground && !gone;
-  const refetchInterval = trouble ? POLL_IN_TROUBLE_MS : POLL_MS;
+  const inTrouble = Boolean(trouble);
+  const refetchInterval = inTrouble ? POLL_IN_TROUBLE_MS : POLL_MS;
 
   useInboxQuery({enabled: watches, refetchInterval, notifyOnChangeProps: []});
   const overview = useOverview({
@@ -43,17 +42,18 @@ export const useLiveMail = () => {
     refetchInterval,
   });
 
+  // Whatever failed another call may have left the waiting one hanging.
   useEffect(() => {
     if (watches) {
       const watch = new AbortController();
       watchInbox(address, watch.signal);
       return () => watch.abort();
     }
-  }, [address, watches, relinks]);
+  }, [address, watches, relinks, inTrouble]);
 
   useEffect(() => {
-    if (overview && !trouble) {
+    if (overview && foreground && !inTrouble) {
       catchUpOthers(overview);
     }
-  }, [overview, trouble]);
+  }, [overview, foreground, inTrouble]);
 };

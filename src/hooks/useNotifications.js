@@ -1,18 +1,16 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {failAs} from '../services/Failure';
 import {host} from '../services/Host';
 import {
   openNoticeSettings,
   readPermission,
+  reportIfFailed,
   requestPermission,
 } from '../services/Notices';
 import {useForeground} from '../stores/ConnectionStore';
 import {useNotices} from '../stores/NoticeStore';
 import {useSettings} from '../stores/SettingsStore';
-import {showFailure, showToast} from '../stores/ToastStore';
-
-const report = job => job.catch(failAs('notices_failed')).catch(showFailure);
+import {showToast} from '../stores/ToastStore';
 
 /** `on` is null while the system's permission is not yet known. */
 export const useNoticeState = () => {
@@ -43,13 +41,17 @@ export const useNoticeUpkeep = () => {
   const foreground = useForeground();
   const {on} = useNoticeState();
   useEffect(() => {
+    // In the background too: iOS gives a relaunched app its check only on `start`.
+    reportIfFailed(readPermission());
     if (foreground) {
-      report(readPermission().then(() => host.notices.clear()));
+      reportIfFailed(host.notices.clear());
     }
   }, [foreground]);
   useEffect(() => {
     if (on !== null) {
-      report(on ? host.backgroundCheck.start() : host.backgroundCheck.stop());
+      reportIfFailed(
+        on ? host.backgroundCheck.start() : host.backgroundCheck.stop(),
+      );
     }
   }, [on]);
 };
@@ -67,7 +69,7 @@ export const useNoticeToggle = () => {
   return notifications => {
     useSettings.setState({notifications});
     if (notifications) {
-      report(turnOn());
+      reportIfFailed(turnOn());
     }
   };
 };

@@ -1,7 +1,11 @@
 import {useCallback, useEffect, useState} from 'react';
 import {POLL_MS} from '../Config';
 import {ensureAddress, loadSettings} from '../services/Startup';
-import {useConnection, useForeground} from '../stores/ConnectionStore';
+import {
+  inForeground,
+  useConnection,
+  useForeground,
+} from '../stores/ConnectionStore';
 
 /** Nothing is drawn before the theme and language are known. */
 export const useSettingsRead = () => {
@@ -22,14 +26,13 @@ export const useFirstAddress = () => {
 
   const retry = useCallback(async () => {
     setTrying(true);
-    await ensureAddress().catch(setFailure);
+    // A locked phone fails in the background, and the return tries again.
+    await ensureAddress().catch(error => inForeground() && setFailure(error));
     setTrying(false);
   }, []);
 
   useEffect(() => {
-    if (foreground) {
-      retry();
-    }
+    retry();
   }, [foreground, relinks, retry]);
 
   useEffect(() => {

@@ -2,13 +2,13 @@ import {AccessibilityInfo} from 'react-native';
 import {senderOf, subjectOf} from '../Format';
 import i18n from '../I18n';
 import {activeAddress} from '../stores/AddressStore';
-import {useConnection} from '../stores/ConnectionStore';
+import {inForeground} from '../stores/ConnectionStore';
 import {useInboxView} from '../stores/InboxViewStore';
 import {showToast} from '../stores/ToastStore';
 import {host} from './Host';
 import {showMessage} from './Navigator';
 import {raisesLocalNotices} from './Notices';
-import {whenSaved} from './SavedState';
+import {whenSaved} from './PlainStorage';
 
 const raiseNotice = ({address_id}, message) =>
   host.notices.show({
@@ -42,7 +42,7 @@ export const announceArrivals = async (address, messages, {firstCheck}) => {
   if (messages.length === 0) {
     return;
   }
-  if (useConnection.getState().foreground) {
+  if (inForeground()) {
     if (!firstCheck) {
       tellInApp(address, messages[0]);
     }

@@ -1,18 +1,18 @@
 import {livingAddresses} from '../stores/AddressStore';
-import {checkInbox} from './Inbox';
+import {checkInboxes} from './Inbox';
 import {raisesLocalNotices} from './Notices';
-import {whenSaved} from './SavedState';
+import {whenSaved} from './PlainStorage';
 import {loadSecrets, loadSettings} from './Startup';
 
-/** The periodic task. With no screen to show a failure on, the next run retries. */
-export const checkInBackground = async () => {
+const checkAll = async () => {
   await loadSettings();
   if (!raisesLocalNotices()) {
     return;
   }
   await loadSecrets();
-  await Promise.allSettled(
-    livingAddresses().map(address => checkInbox(address)),
-  );
+  await checkInboxes(livingAddresses());
   await whenSaved();
 };
+
+/** The periodic task. With no screen to show a failure on, the next run retries. */
+export const checkInBackground = () => checkAll().catch(() => {});

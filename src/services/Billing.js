@@ -11,6 +11,7 @@ import {createQueue} from './Timing';
 // In order, so that an older answer cannot undo a purchase.
 const inOrder = createQueue();
 let lastSentReceipt;
+let lastRedeemed = null;
 
 const callEntitlement = call =>
   inOrder(async () => {
@@ -35,7 +36,9 @@ const sendReceipt = async receipt => {
 /** The store keeps the receipt, so one that the server missed is sent from here. */
 export const syncEntitlement = async () => {
   // A store that cannot answer must not hide what the server knows.
-  const held = await host.billing?.currentEntitlement().catch(() => null);
+  const held = await host.billing
+    ?.currentEntitlement()
+    .catch(() => lastRedeemed);
   if (
     !held ||
     (held.receipt === lastSentReceipt && useEntitlement.getState().is_premium)
@@ -57,6 +60,7 @@ export const syncEntitlement = async () => {
 };
 
 const redeem = async (receipt, codeIfEnded) => {
+  lastRedeemed = {receipt};
   const {is_premium} = await sendReceipt(receipt).catch(cause => {
     if (cause.code === ErrorCode.INVALID_RECEIPT) {
       throw cause;
@@ -71,8 +75,13 @@ const redeem = async (receipt, codeIfEnded) => {
 
 export const canPurchase = () => Boolean(host.billing);
 
-export const fetchPlans = () =>
-  host.billing.getPlans().catch(failAs('store_failed'));
+export const fetchPlans = async () => {
+  const plans = await host.billing.getPlans().catch(failAs('store_failed'));
+  if (plans.length === 0) {
+    throw failure('store_failed');
+  }
+  return plans;
+};
 
 export const purchase = async planId => {
   const {status, receipt} = await host.billing

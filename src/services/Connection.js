@@ -1,14 +1,17 @@
 import {AppState} from 'react-native';
-import {focusManager, onlineManager} from '@tanstack/react-query';
-import {
-  isForeground,
-  setTrouble,
-  useConnection,
-} from '../stores/ConnectionStore';
+import {focusManager} from '@tanstack/react-query';
+import {POLL_MS} from '../Config';
+import {setTrouble, useConnection} from '../stores/ConnectionStore';
 import {host} from './Host';
+import {queryClient} from './Queries';
 
-const setAppState = appState =>
-  useConnection.setState({foreground: isForeground(appState)});
+let retriedAt = 0;
+
+const setAppState = appState => {
+  const foreground = appState !== 'background';
+  useConnection.setState({foreground});
+  focusManager.setFocused(foreground);
+};
 
 const setLinked = linked => {
   const {trouble, relinks} = useConnection.getState();
@@ -20,13 +23,21 @@ const setLinked = linked => {
   }
 };
 
+// Spaced out, since a call that always fails is itself the next trouble.
+const retryFailedQueries = () => {
+  if (Date.now() - retriedAt >= POLL_MS) {
+    retriedAt = Date.now();
+    queryClient.refetchQueries(
+      {type: 'active', predicate: ({state}) => state.status === 'error'},
+      {cancelRefetch: false},
+    );
+  }
+};
+
 /** Feeds the app's and the link's state to the store, and on to the queries. */
 export const followConnection = () => {
-  focusManager.setEventListener(setFocused =>
-    useConnection.subscribe(({foreground}) => setFocused(foreground)),
-  );
-  onlineManager.setEventListener(setOnline =>
-    useConnection.subscribe(({trouble}) => setOnline(trouble !== 'offline')),
+  useConnection.subscribe(
+    (now, before) => before.trouble && !now.trouble && retryFailedQueries(),
   );
   setAppState(AppState.currentState);
   AppState.addEventListener('change', setAppState);

@@ -1,6 +1,6 @@
 import {TOAST_MS} from '../Config';
 import i18n from '../I18n';
-import {useConnection} from '../stores/ConnectionStore';
+import {onLeave} from '../stores/ConnectionStore';
 import {useInboxView} from '../stores/InboxViewStore';
 import {hideToast, showFailure, showToast} from '../stores/ToastStore';
 import {callAs, unlessGone} from './Calls';
@@ -44,8 +44,8 @@ const commit = async messageId => {
 };
 
 // Timers stop in the background, and the app may never come back.
-useConnection.subscribe(({foreground}) => {
-  if (!foreground && undoable.size > 0) {
+onLeave(() => {
+  if (undoable.size > 0) {
     hideToast();
     [...undoable.keys()].forEach(commit);
   }

@@ -2,12 +2,12 @@ import {livingAddress, useAddresses} from '../stores/AddressStore';
 import {useDraft} from '../stores/DraftStore';
 import {useEntitlement} from '../stores/EntitlementStore';
 import {useNotices} from '../stores/NoticeStore';
-import {forgetAddresses} from './AddressBook';
-import {finishPendingClaim, inTurn} from './AddressClaims';
+import {forgetAddresses, markGone} from './AddressBook';
+import {finishPendingClaim} from './AddressClaims';
 import {callAsDevice, unlessGone} from './Calls';
 import {host} from './Host';
 import {invalidate, keys, queryClient} from './Queries';
-import {CLAIM_SLOT, clearSlot} from './SecretSlots';
+import {CLAIM_SLOT, clearSlot, inTurn} from './SecretSlots';
 import {createQueue} from './Timing';
 
 const inOrder = createQueue();
@@ -43,10 +43,17 @@ export const removeAddress = async ({address_id}) => {
 };
 
 // In order, so that a quick on and off cannot arrive as off and on.
-export const registerDevice = data =>
+export const registerDevice = (data, signal) =>
   inOrder(async () => {
-    await callAsDevice({method: 'patch', url: '/v1/device', data});
-    useNotices.setState({registeredToken: data.push_token});
+    if (!signal.aborted) {
+      await callAsDevice({
+        method: 'patch',
+        url: '/v1/device',
+        data,
+        quiet: true,
+      });
+      useNotices.setState({registeredToken: data.push_token});
+    }
     return data;
   });
 
@@ -56,18 +63,19 @@ export const sendFeedback = data =>
 export const eraseDevice = async () => {
   await callAsDevice({method: 'delete', url: '/v1/device'}).catch(unlessGone);
   await inTurn(async () => {
-    await clearSlot(CLAIM_SLOT);
+    const ids = useAddresses.getState().held.map(held => held.address_id);
     useAddresses.setState({erased: true, activeId: null});
-    await forgetAddresses(
-      useAddresses.getState().held.map(address => address.address_id),
+    ids.forEach(markGone);
+    [keys.overview, keys.domains].forEach(queryKey =>
+      queryClient.removeQueries({queryKey}),
     );
+    [useEntitlement, useDraft].forEach(store =>
+      store.setState(store.getInitialState()),
+    );
+    useNotices.setState({registeredToken: null});
+    // Last, since they can fail, and the next address then clears what is left.
+    await clearSlot(CLAIM_SLOT);
+    await forgetAddresses(ids);
   });
-  [keys.overview, keys.domains].forEach(queryKey =>
-    queryClient.removeQueries({queryKey}),
-  );
-  [useEntitlement, useDraft].forEach(store =>
-    store.setState(store.getInitialState()),
-  );
-  useNotices.setState({registeredToken: null});
   await host.notices.clear();
 };

@@ -1,15 +1,28 @@
-import {domainProblem, ErrorCode, foldDomain, splitEmail} from '@dewpost/rules';
+import {
+  domainProblem,
+  ErrorCode,
+  foldDomain,
+  MAX_PREMIUM_ADDRESSES,
+  splitEmail,
+} from '@dewpost/rules';
 import {useAddresses} from '../stores/AddressStore';
+import {claimAddress} from './AddressClaims';
 import {callAsDevice, unlessGone} from './Calls';
-import {dropAddresses} from './Device';
+import {dropAddresses, removeAddress} from './Device';
 import {failure} from './Failure';
 import {request} from './Http';
 import {invalidate, keys, queryClient} from './Queries';
 
 const ROOT = '/v1/domains';
 
+// Fetching again cancels a list on its way, which would undo the edit.
+const editList = edit => {
+  queryClient.setQueryData(keys.domains, (domains = []) => edit(domains));
+  invalidate(keys.domains);
+};
+
 const remember = domain => {
-  queryClient.setQueryData(keys.domains, (domains = []) =>
+  editList(domains =>
     domains.some(({id}) => id === domain.id)
       ? domains.map(known => (known.id === domain.id ? domain : known))
       : [...domains, domain],
@@ -58,12 +71,18 @@ export const addressesOn = ({name}) =>
     .getState()
     .held.filter(({email}) => splitEmail(email).domain === name);
 
+/** For a device whose addresses all go with the domain, so one may go early. */
+export const addAddressOutside = async domain => {
+  for (const surplus of addressesOn(domain).slice(MAX_PREMIUM_ADDRESSES - 1)) {
+    await removeAddress(surplus);
+  }
+  await claimAddress();
+};
+
 export const removeDomain = async domain => {
   await callAsDevice({method: 'delete', url: `${ROOT}/${domain.id}`}).catch(
     unlessGone,
   );
   await dropAddresses(addressesOn(domain).map(address => address.address_id));
-  queryClient.setQueryData(keys.domains, domains =>
-    domains?.filter(({id}) => id !== domain.id),
-  );
+  editList(domains => domains.filter(({id}) => id !== domain.id));
 };

@@ -1,6 +1,7 @@
 import {CALL_TIMEOUT_MS, RETRY_MS, WAIT_SECONDS} from '../Config';
 import {livingAddress} from '../stores/AddressStore';
 import {useConnection} from '../stores/ConnectionStore';
+import {useInboxView} from '../stores/InboxViewStore';
 import {announceArrivals} from './Arrivals';
 import {callAs} from './Calls';
 import {keys, queryClient} from './Queries';
@@ -32,7 +33,10 @@ queryClient.setQueryDefaults(['inbox'], {
 
 const arrivalsIn = (fresh, cached) =>
   fresh.messages.filter(
-    ({id, read}) => !read && !cached?.messages.some(known => known.id === id),
+    ({id, read}) =>
+      !read &&
+      !cached?.messages.some(known => known.id === id) &&
+      !useInboxView.getState().hiddenIds.includes(id),
   );
 
 /** Fetches an inbox into the cache, and tells the user of what is new in it. */
@@ -57,6 +61,10 @@ export const checkInbox = async (address, call) => {
   }
   return cachedInbox(address_id) ?? fresh;
 };
+
+/** A failure shows as the connection's banner, and holds up no other inbox. */
+export const checkInboxes = addresses =>
+  Promise.allSettled(addresses.map(address => checkInbox(address)));
 
 const waitingCall = after => ({
   params: {after, wait: WAIT_SECONDS},

@@ -1,10 +1,13 @@
 import {createNavigationContainerRef} from '@react-navigation/native';
 import {activate} from '../stores/AddressStore';
+import {answerDialog} from '../stores/DialogStore';
 
 export const navigationRef = createNavigationContainerRef();
 
-export const showTab = screen =>
+export const showTab = screen => {
+  answerDialog(null);
   navigationRef.navigate('Tabs', {screen}, {pop: true});
+};
 
 /** Opens a message over its own inbox, from wherever the user is. */
 export const showMessage = (addressId, messageId) => {

@@ -1,6 +1,6 @@
 import {livingAddress, livingAddresses} from '../stores/AddressStore';
 import {host} from './Host';
-import {cachedInbox, checkInbox} from './Inbox';
+import {cachedInbox, checkInboxes} from './Inbox';
 import {showMessage, showTab} from './Navigator';
 
 const openLocalNotice = ({address_id, message_id}) =>
@@ -11,9 +11,7 @@ const openLocalNotice = ({address_id, message_id}) =>
 // A push names no id, so the newest mail with its sender and subject is meant.
 const openPush = async ({sender, subject}) => {
   showTab('Inbox');
-  await Promise.allSettled(
-    livingAddresses().map(address => checkInbox(address)),
-  );
+  await checkInboxes(livingAddresses());
   const [newest] = livingAddresses()
     .flatMap(({address_id}) =>
       (cachedInbox(address_id)?.messages ?? []).map(message => ({

@@ -1,7 +1,11 @@
 import {useNotices} from '../stores/NoticeStore';
 import {useSettings} from '../stores/SettingsStore';
 import {showFailure} from '../stores/ToastStore';
+import {failAs} from './Failure';
 import {host} from './Host';
+
+export const reportIfFailed = job =>
+  job.catch(failAs('notices_failed')).catch(showFailure);
 
 export const raisesLocalNotices = () =>
   useSettings.getState().notifications &&
@@ -19,9 +23,9 @@ export const requestPermission = async () => {
 /** After the first Copy the user expects mail, so the question makes sense. */
 export const askForPermissionOnce = async () => {
   if (useSettings.getState().notifications && !useNotices.getState().asked) {
-    await requestPermission().catch(showFailure);
+    await reportIfFailed(requestPermission());
   }
 };
 
 export const openNoticeSettings = () =>
-  host.notices.openSettings().catch(showFailure);
+  reportIfFailed(host.notices.openSettings());

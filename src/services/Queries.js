@@ -3,7 +3,7 @@ import {QueryClient} from '@tanstack/react-query';
 export const queryClient = new QueryClient({
   defaultOptions: {
     // Our own failed calls are what tells us that we are offline.
-    queries: {networkMode: 'always', refetchOnReconnect: true, retry: false},
+    queries: {networkMode: 'always', retry: false},
     mutations: {networkMode: 'always'},
   },
 });
@@ -15,6 +15,7 @@ export const keys = {
   sharedDomains: ['sharedDomains'],
   domains: ['domains'],
   entitlement: ['entitlement'],
+  claim: ['claim'],
 };
 
 /** The kinds of query that are kept on the phone, to be shown offline. */

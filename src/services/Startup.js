@@ -1,24 +1,14 @@
 import i18n, {chooseLocale} from '../I18n';
-import {useAddresses} from '../stores/AddressStore';
-import {useConnection} from '../stores/ConnectionStore';
+import {activeAddress} from '../stores/AddressStore';
+import {inForeground, onReturn} from '../stores/ConnectionStore';
 import {useSettings} from '../stores/SettingsStore';
 import {loadAddresses} from './AddressBook';
 import {claimAddress} from './AddressClaims';
-import {followConnection} from './Connection';
 import {host} from './Host';
 import {restoreSavedState} from './SavedState';
+import {shareRun} from './Timing';
 
-/** Shares one run between the screens and the background task, until it fails. */
-const once = job => {
-  let run;
-  return () => {
-    run ??= job().catch(error => {
-      run = undefined;
-      throw error;
-    });
-    return run;
-  };
-};
+let hasSettings = false;
 
 const applyLanguage = () => {
   const locale = chooseLocale(
@@ -30,22 +20,26 @@ const applyLanguage = () => {
   }
 };
 
-export const loadSettings = once(async () => {
-  await restoreSavedState().finally(applyLanguage);
-  useSettings.subscribe(applyLanguage);
-  // The phone's language may have changed while the app was away.
-  useConnection.subscribe(
-    (now, before) => now.foreground && !before.foreground && applyLanguage(),
-  );
-  followConnection();
+export const loadSettings = shareRun(async () => {
+  if (!hasSettings) {
+    await restoreSavedState().finally(applyLanguage);
+    hasSettings = true;
+    useSettings.subscribe(applyLanguage);
+    // The phone's language may have changed while the app was away.
+    onReturn(applyLanguage);
+  }
 });
 
-export const loadSecrets = once(loadAddresses);
+export const loadSecrets = shareRun(async () => {
+  if (!activeAddress()) {
+    await loadAddresses();
+  }
+});
 
-export const ensureAddress = once(async () => {
+export const ensureAddress = shareRun(async () => {
   await loadSettings();
   await loadSecrets();
-  if (useAddresses.getState().held.length === 0) {
-    await claimAddress('create');
+  if (!activeAddress() && inForeground()) {
+    await claimAddress();
   }
 });

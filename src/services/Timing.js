@@ -19,3 +19,9 @@ export const createQueue = () => {
     return result;
   };
 };
+
+/** Makes a function whose calls join the run that is under way, if there is one. */
+export const shareRun = job => {
+  let run = null;
+  return () => (run ??= job().finally(() => (run = null)));
+};

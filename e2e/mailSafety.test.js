@@ -104,3 +104,30 @@ test('an image is fetched with no referrer, whatever it asks', async t => {
     [undefined],
   );
 });
+
+test('plain HTTP images are fetched over HTTPS, and links keep their scheme', async t => {
+  const page = await browser.newPage();
+  t.after(() => page.close());
+  const requests = [];
+  await page.route('**', route => {
+    requests.push(route.request());
+    return route.abort('aborted');
+  });
+  // On about:blank, as on a phone: an HTTPS page would upgrade them by itself.
+  await page.setContent(
+    await documentFor(`<img src="http://pics.example/1">
+      <p style="background:url(http://pics.example/2)">
+      <a href="http://shop.example/">Shop</a></p>`),
+  );
+  await Promise.all([
+    page.waitForEvent('requestfailed', request =>
+      request.isNavigationRequest(),
+    ),
+    page.$eval('a', link => link.click()),
+  ]);
+  assert.deepEqual(urlsOf(requests), [
+    'http://shop.example/',
+    'https://pics.example/1',
+    'https://pics.example/2',
+  ]);
+});

@@ -31,10 +31,12 @@ const policy = remoteImages =>
   [
     "default-src 'none'",
     "style-src 'unsafe-inline'",
-    remoteImages ? 'img-src data: https: http:' : 'img-src data:',
+    remoteImages ? 'img-src data: https:' : 'img-src data:',
     'font-src data:',
     "base-uri 'none'",
     "form-action 'none'",
+    // A release allows no plain HTTP, so such images are asked for over HTTPS.
+    'upgrade-insecure-requests',
   ].join('; ');
 
 // Media queries follow the phone, whatever scheme the page itself asks for.

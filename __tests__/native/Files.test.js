@@ -1,4 +1,4 @@
-import {freshPhone, PLATFORMS} from './mocks/phone';
+import {freshPhone, PLATFORMS, settle} from './mocks/phone';
 
 const REQUEST = {
   url: 'https://api.dewpost.test/v1/messages/1/attachments/2',
@@ -65,6 +65,30 @@ describe.each(PLATFORMS)('saving on %s', os => {
     expect(await save()).toBe(false);
   });
 
+  test('a download that ends off screen is offered on return', async () => {
+    const {save, sheet, system} = load(os);
+    const saving = save();
+    for (const state of ['background', 'inactive']) {
+      await system.moveAppTo(state);
+      await settle();
+    }
+    expect(sheet.offered).toEqual([]);
+    await system.moveAppTo('active');
+    expect(await saving).toBe(true);
+    expect(sheet.offered).toMatchObject([{body: 'content'}]);
+  });
+
+  test('a file that has waited hours for its sheet is not swept', async () => {
+    const {save, disk, sheet, system} = load(os);
+    sheet.native.open = () => new Promise(() => {});
+    save();
+    await system.moveAppTo('background');
+    await settle();
+    jest.useFakeTimers({now: Date.now() + TWO_HOURS_MS});
+    await system.moveAppTo('active');
+    expect(disk.files.size).toBe(1);
+  });
+
   test('a refusal carries its status and leaves nothing', async () => {
     const {save, disk, sheet} = load(os);
     disk.serve = async () => ({statusCode: 404});
@@ -78,6 +102,21 @@ test('iOS: a download that hangs as resumable rejects', async () => {
   const {save, disk} = load('ios');
   disk.serve = (_, emit) => new Promise(() => emit('resumable'));
   await expect(save()).rejects.toThrow('interrupted');
+});
+
+test('Android: two saves at once each get their own answer', async () => {
+  const {save, sheet} = load('android');
+  // The library keeps only the latest promise.
+  let answer;
+  sheet.native.open = () => new Promise(resolve => (answer = resolve));
+  const results = [];
+  [save(), save()].forEach(saving => saving.then(saved => results.push(saved)));
+  for (const success of [true, false]) {
+    await settle();
+    answer({success});
+  }
+  await settle();
+  expect(results).toEqual([true, false]);
 });
 
 test('iOS: the file goes when the sheet closes', async () => {

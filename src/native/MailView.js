@@ -1,5 +1,5 @@
 import {linkKind} from '@dewpost/rules';
-import {memo, useState} from 'react';
+import {memo, useRef, useState} from 'react';
 import {WebView} from 'react-native-webview';
 
 const OWN_URL = 'about:blank';
@@ -7,11 +7,16 @@ const OWN_URL = 'about:blank';
 const ANCHOR = /^about:blank(#|%23)/;
 // The library itself opens whatever is not on this list.
 const EVERY_ORIGIN = ['*'];
-// A mail that crashes the renderer each time is not retried for ever.
-const MAX_RESTARTS = 3;
+// The library warns when this is a new array.
+const NO_DETECTORS = ['none'];
+// A mail that crashes the renderer each time is not retried for ever. Only
+// recent deaths count, since the system also ends renderers to free memory.
+const MAX_RECENT_DEATHS = 3;
+const RECENT_MS = 60_000;
 
 const MailView = ({document, label, onLink}) => {
   const [restarts, setRestarts] = useState(0);
+  const deaths = useRef([]);
   const restart = () => setRestarts(restarts + 1);
 
   const shouldLoad = ({url, navigationType}) => {
@@ -34,7 +39,12 @@ const MailView = ({document, label, onLink}) => {
   };
 
   const replaceRenderer = () => {
-    if (restarts < MAX_RESTARTS) {
+    const now = Date.now();
+    deaths.current = [
+      ...deaths.current.filter(at => now - at < RECENT_MS),
+      now,
+    ];
+    if (deaths.current.length <= MAX_RECENT_DEATHS) {
       restart();
     }
   };
@@ -47,7 +57,7 @@ const MailView = ({document, label, onLink}) => {
       javaScriptEnabled={false}
       incognito
       allowsLinkPreview={false}
-      dataDetectorTypes={['none']}
+      dataDetectorTypes={NO_DETECTORS}
       originWhitelist={EVERY_ORIGIN}
       // Otherwise `target="_blank"` skips the handler on Android.
       setSupportMultipleWindows={false}

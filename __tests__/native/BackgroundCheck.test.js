@@ -1,7 +1,8 @@
 import {freshPhone, settle} from './mocks/phone';
 
-const load = (os, task) => {
+const load = (os, task, appState = 'active') => {
   const {system, native} = freshPhone(os);
+  system.moveAppTo(appState);
   const {backgroundCheck} = require('../../src/native/BackgroundCheck');
   backgroundCheck.define(task);
   return {...backgroundCheck, system, scheduler: native.RNBackgroundFetch};
@@ -32,6 +33,24 @@ test('a run is finished only when its task is done', async () => {
   done();
   await settle();
   expect(scheduler.finish.mock.calls).toEqual([['run']]);
+});
+
+test('iOS: the run that launched the app needs no screen', async () => {
+  const task = jest.fn();
+  const {system, scheduler} = load('ios', task, 'background');
+  system.emit('fetch', {taskId: 'run', timeout: false});
+  await settle();
+  expect(task).toHaveBeenCalledTimes(1);
+  expect(scheduler.finish.mock.calls).toEqual([['run']]);
+});
+
+test.each([
+  ['ios', 'active'],
+  ['android', 'background'],
+])('%s: loading while %s schedules nothing', async (os, appState) => {
+  const {scheduler} = load(os, jest.fn(), appState);
+  await settle();
+  expect(scheduler.configure).not.toHaveBeenCalled();
 });
 
 test('a headless run is finished even if its task fails', async () => {

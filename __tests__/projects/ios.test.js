@@ -33,7 +33,7 @@ test.each(['Debug', 'Release'])('%s has the one id and version', name => {
 
 test("the name is app.json's", () => {
   expect(info.CFBundleDisplayName).toBe(app.displayName);
-  expect(read('ios/Dewpost/AppDelegate.swift')).toContain(
+  expect(read('ios/Dewpost/SceneDelegate.swift')).toContain(
     `withModuleName: "${app.name}"`,
   );
 });
@@ -65,6 +65,9 @@ test('every font is registered', () => {
 
 test("the app's languages are declared, and each prompt is in all of them", () => {
   expect([...info.CFBundleLocalizations].sort()).toEqual(languages());
+  expect(project.getFirstProject().firstProject.knownRegions).toEqual(
+    expect.arrayContaining(languages()),
+  );
   const {strings} = JSON.parse(read('ios/Dewpost/InfoPlist.xcstrings'));
   expect(Object.keys(strings)).toEqual(
     Object.keys(info).filter(key => key.endsWith('UsageDescription')),
@@ -72,6 +75,13 @@ test("the app's languages are declared, and each prompt is in all of them", () =
   for (const {localizations} of Object.values(strings)) {
     expect(Object.keys(localizations)).toEqual(languages());
   }
+});
+
+test('photo access that a library links has the purpose text the store demands', () => {
+  expect(
+    read('node_modules/react-native-share/ios/InstagramShare.m'),
+  ).toContain('PHPhotoLibrary requestAuthorization');
+  expect(info.NSPhotoLibraryUsageDescription).toMatch(/pictures/);
 });
 
 test('the background check may run', () => {

@@ -1,3 +1,4 @@
+import {AppState, Platform} from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 
 const SCHEDULE = {
@@ -23,13 +24,6 @@ const run = async taskId => {
   }
 };
 
-const define = async task => {
-  check = task;
-  BackgroundFetch.registerHeadlessTask(async ({taskId, timeout}) =>
-    timeout ? finish(taskId) : run(taskId),
-  );
-};
-
 const start = () =>
   BackgroundFetch.configure(SCHEDULE, run, finish).catch(error => {
     if (error.code !== REFRESH_IS_OFF) {
@@ -38,5 +32,17 @@ const start = () =>
   });
 
 const stop = () => BackgroundFetch.stop();
+
+const define = async task => {
+  check = task;
+  BackgroundFetch.registerHeadlessTask(async ({taskId, timeout}) =>
+    timeout ? finish(taskId) : run(taskId),
+  );
+  // iOS has no headless task. It holds the run that woke the app until `start`,
+  // and there is no screen to call that.
+  if (Platform.OS === 'ios' && AppState.currentState === 'background') {
+    await start();
+  }
+};
 
 export const backgroundCheck = {define, start, stop};

@@ -7,6 +7,9 @@ import {textOf} from './mime/decode.js';
 import {bodyParts, fileParts} from './mime/roles.js';
 import {splitMail} from './mime/split.js';
 
+// XML tools write <title/>, which in HTML would swallow the rest of the mail.
+const SELF_CLOSED = /<(?:title|style|script)\b[^<>]{0,200}\/>/gi;
+
 const isHtml = ({type}) => type === 'text/html';
 
 const joined = pieces => {
@@ -16,7 +19,9 @@ const joined = pieces => {
 
 const asHtml = part => {
   const text = textOf(part);
-  return isHtml(part) ? text : htmlFromText({text, links: findLinks(text)});
+  return isHtml(part)
+    ? text.replace(SELF_CLOSED, '')
+    : htmlFromText({text, links: findLinks(text)});
 };
 
 const htmlOf = parts => {

@@ -10,5 +10,11 @@ export const isHidden = ({hidden, style = '', class: classes = ''}) =>
   (CLIPPED.test(style) && FLAT.test(style)) ||
   PREHEADER.test(classes);
 
-export const isButton = ({style = '', class: classes = ''}) =>
-  /background|padding/i.test(style) || /btn|button|cta/i.test(classes);
+export const keepsLines = ({style = ''}) =>
+  /white-space\s*:\s*pre/i.test(style);
+
+/** Whether a link that is all of this element's text looks like a button. */
+export const isButton = ({bgcolor, style = '', class: classes = ''}) =>
+  bgcolor !== undefined ||
+  /background|border-radius|border\s*:\s*(?:solid|[1-9])/i.test(style) ||
+  /btn|button|cta/i.test(classes);

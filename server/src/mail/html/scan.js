@@ -1,6 +1,6 @@
 import {Parser} from 'htmlparser2';
 import {BLOCK_TAGS, DROPPED_WITH_CONTENT} from './allowed.js';
-import {isButton, isHidden} from './appearance.js';
+import {isButton, isHidden, keepsLines} from './appearance.js';
 import {resolveCssImages, resolveImages, tidyUrl} from './urls.js';
 
 const DROPPED = new Set(DROPPED_WITH_CONTENT);
@@ -19,8 +19,14 @@ const modeOf = (tag, attributes) => {
   if (isHidden(attributes)) {
     return HIDDEN;
   }
-  return tag === 'pre' ? PREFORMATTED : SHOWN;
+  return tag === 'pre' || keepsLines(attributes) ? PREFORMATTED : SHOWN;
 };
+
+const fills = ({start, end}, from, to) =>
+  start < end &&
+  end === to &&
+  from <= start &&
+  start <= from + GAPS.at(-1).length;
 
 /**
  * One pass over HTML for what a reader sees: the `text`, its `links` with their
@@ -35,7 +41,7 @@ export const scanHtml = html => {
     depth: 0,
     nodes: 0,
   };
-  const modes = [SHOWN];
+  const open = [{mode: SHOWN}];
   let gap = NONE;
   let link = null;
 
@@ -65,19 +71,27 @@ export const scanHtml = html => {
     } else if (tag === 'a' && attributes.href) {
       const url = tidyUrl(attributes.href);
       const start = page.text.length;
-      link = {url, start, end: start, button: isButton(attributes)};
+      link = {url, start, end: start, button: false};
       page.links.push(link);
     } else if (tag === 'img' && link) {
       link.alt ||= attributes.alt;
     }
   };
 
+  const closeShown = (tag, {attributes, start}) => {
+    const last = page.links.at(-1);
+    if (last && (tag === 'a' ? link : fills(last, start, page.text.length))) {
+      last.button ||= isButton(attributes);
+    }
+    gap = BLOCKS.has(tag) ? PARAGRAPH : gap;
+  };
+
   new Parser({
     onopentag: (tag, attributes) => {
-      const mode = Math.max(modes.at(-1), modeOf(tag, attributes));
-      page.depth = Math.max(page.depth, modes.length);
+      const mode = Math.max(open.at(-1).mode, modeOf(tag, attributes));
+      page.depth = Math.max(page.depth, open.length);
       page.nodes += 1;
-      modes.push(mode);
+      open.push({mode, attributes, start: page.text.length});
       if (mode < GONE) {
         resolveImages(tag, attributes, noteImage);
       }
@@ -86,11 +100,16 @@ export const scanHtml = html => {
       }
     },
     onclosetag: tag => {
-      gap = modes.pop() < HIDDEN && BLOCKS.has(tag) ? PARAGRAPH : gap;
+      const element = open.pop();
+      if (element.mode < HIDDEN) {
+        closeShown(tag, element);
+      } else if (!page.text && BLOCKS.has(tag)) {
+        page.preheader += ' ';
+      }
       link = tag === 'a' ? null : link;
     },
     ontext: text => {
-      const mode = modes.at(-1);
+      const {mode} = open.at(-1);
       page.nodes += 1;
       if (mode < HIDDEN) {
         write(mode === SHOWN ? text.replace(/\s{2,}|[^\S ]/g, ' ') : text);

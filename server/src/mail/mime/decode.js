@@ -4,6 +4,9 @@ import charset from 'libmime/lib/charset';
 import libqp from 'libqp';
 import {storable} from '../text.js';
 
+// libmime would run a paragraph that ends in a space into the next one.
+const LAST_SPACES = /(?<! ) +(?=\r?\n\r?\n)/g;
+
 export const bytesOf = ({node, chunks}) => {
   const encoded = Buffer.concat(chunks);
   if (node.encoding === 'base64') {
@@ -20,5 +23,7 @@ export const sizeBound = ({node, chunks}) =>
 export const textOf = part => {
   const {flowed, delSp} = part.node;
   const text = storable(charset.decode(bytesOf(part), part.node.charset));
-  return flowed ? libmime.decodeFlowed(text, delSp) : text;
+  return flowed
+    ? libmime.decodeFlowed(text.replace(LAST_SPACES, ''), delSp)
+    : text;
 };

@@ -14,13 +14,16 @@ const USUAL_NAMES = {
   'text/rfc822-headers': 'headers.txt',
 };
 
+// Read receipts and other reports are text, though no list of types says so.
+const extensionOf = type => {
+  const known = libmime.detectExtension(type);
+  return known === 'bin' && /^(?:text|message)\//.test(type) ? 'txt' : known;
+};
+
 const nameOf = ({node, type, number}) => {
   const given = safeFilename(node.filename || '');
   if (!given) {
-    return (
-      USUAL_NAMES[type] ??
-      `attachment-${number}.${libmime.detectExtension(type)}`
-    );
+    return USUAL_NAMES[type] ?? `attachment-${number}.${extensionOf(type)}`;
   }
   // Mail programs name a forwarded mail by its bare subject.
   const isBare = type === 'message/rfc822' && !/\.eml$/i.test(given);

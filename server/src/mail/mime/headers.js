@@ -1,3 +1,4 @@
+import {Headers} from '@zone-eu/mailsplit';
 import libmime from 'libmime';
 import parseAddresses from 'nodemailer/lib/addressparser';
 import {MAX_SENDER_LENGTH, MAX_SUBJECT_LENGTH} from '../limits.js';
@@ -28,8 +29,7 @@ export const senderOf = root => {
 export const headersOf = root =>
   (root?.node.headers.getList() ?? [])
     .filter(({key}) => key)
-    .map(({line}) => Buffer.from(line, 'latin1').toString())
-    .map(line => ({
+    .map(({key, line}) => ({
       name: oneLine(line.slice(0, line.indexOf(':'))),
-      value: decoded(libmime.decodeHeader(line).value),
+      value: decoded(new Headers([{key, line}]).getFirst(key)),
     }));

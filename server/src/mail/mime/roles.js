@@ -37,8 +37,19 @@ const repeatsBody = ({node, type}) =>
   node.parentNode.multipart === 'alternative' &&
   OTHER_RENDITIONS.includes(type);
 
+// A Mac may send a file's Finder data beside it, under the same name.
+const isResourceFork = ({node, type}) =>
+  node.parentNode.multipart === 'appledouble' &&
+  type === 'application/applefile';
+
 export const fileParts = parts =>
-  parts.filter(part => isLeaf(part) && !isBody(part) && !repeatsBody(part));
+  parts.filter(
+    part =>
+      isLeaf(part) &&
+      !isBody(part) &&
+      !repeatsBody(part) &&
+      !isResourceFork(part),
+  );
 
 /** A multipart whose boundary never appears has swallowed its content. */
 export const isUnreadable = parts =>

@@ -3,6 +3,10 @@ import {MailLimitError, MAX_MIME_DEPTH, MAX_MIME_PARTS} from '../limits.js';
 
 const MEDIA_TYPE = /^[\w.+-]{1,127}\/[\w.+-]{1,127}/;
 
+// A digest holds whole mails, which need not say what they are.
+const isDigested = ({parentNode, headers}) =>
+  parentNode.multipart === 'digest' && !headers.hasHeader('content-type');
+
 const typeOf = ({contentType, filename}) =>
   MEDIA_TYPE.exec(contentType)?.[0] ??
   (filename ? 'application/octet-stream' : 'text/plain');
@@ -31,7 +35,7 @@ export const splitMail = raw =>
         node,
         number: parts.size + 1,
         depth: (parent?.depth ?? 0) + 1,
-        type: typeOf(node),
+        type: isDigested(node) ? 'message/rfc822' : typeOf(node),
         children: [],
         chunks: [],
       };

@@ -37,10 +37,12 @@ export const render = async raw => {
   const {root, parts, page} = mail;
   const unreadable = isUnreadable(parts);
   const text = plainTextOf(parts);
+  const link = actionLink(subjectOf(root), page, text);
   return {
     text: unreadable ? storable(new TextDecoder().decode(raw)) : text,
     html: page && !isBlank(mail) ? safeHtml(mail) : null,
-    link: actionLink(subjectOf(root), page, text),
+    link: link?.url ?? null,
+    link_purpose: link?.purpose ?? null,
     headers: headersOf(root),
     unreadable,
     attachments: mail.attached.map(listed),

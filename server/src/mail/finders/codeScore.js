@@ -1,17 +1,11 @@
-import {CAUTION, CONFIRMATION, ENTER} from '../words/code.js';
+import {CAUTION, CONFIRMATION, ENTER, STRICT_CAUTION} from '../words/code.js';
 import {CALL, NUMBER, OFFER, PURCHASE} from '../words/otherNumbers.js';
 import {weigh} from './best.js';
 import {codeTie, TIES} from './codeTie.js';
-import {
-  asksForProof,
-  labelsIn,
-  mentionsCode,
-  namesOtherNumber,
-} from './labels.js';
+import {isOtherNumber} from './codeVeto.js';
+import {asksForProof, labelsIn, mentionsCode} from './labels.js';
+import {YEARS} from './numbers.js';
 import {surroundings} from './sentences.js';
-
-const YEARS = /^(?:(?:19|20)\d\d[ -]?){1,2}$/;
-const RATING_SCALE = /^(?:0 )?1 2 3 4 5(?: 6 7)?$/;
 
 /** The evidence that a number is the code. */
 export const codeScore = ({
@@ -30,13 +24,10 @@ export const codeScore = ({
     codeTie(around, leadLabel),
     pointedAt ? TIES.entered : TIES.none,
   );
-  // A finished sentence does not name the number on the line below.
-  const isLed = head || !/[.!?。]\s*$/.test(before.slice(-8));
   if (
     tie === TIES.none ||
     label?.other ||
-    RATING_SCALE.test(written) ||
-    (isLed && namesOtherNumber(head || `${lead}:`, leadLabel))
+    isOtherNumber({written, before}, around, leadLabel)
   ) {
     return 0;
   }
@@ -49,12 +40,21 @@ export const codeScore = ({
   const provesHere = label?.proof || speaksOfProof(`${lead} ${tail}`);
   const proves = provesHere || speaksOfProof(context);
   const cautions = CAUTION.test(context);
+  const mayBeCoupon =
+    !provesHere && !(proves && STRICT_CAUTION.test(`${passage}\n${after}`));
+  const isPromised = labelsIn(elsewhere).some(({proof}) => proof);
+  const nearby = isPromised ? `${lead} ${tail}` : passage;
   const looksLikeRecord = !(
     proves ||
     cautions ||
     label?.bare ||
     ENTER.test(lead)
   );
+  // Any word can stand beside "code", so an unknown one needs support.
+  const isUnexplained =
+    label?.qualified &&
+    !(provesHere || cautions || ENTER.test(context)) &&
+    !(mentionsCode(elsewhere) || speaksOfProof(elsewhere));
   return (
     tie +
     weigh([
@@ -73,14 +73,15 @@ export const codeScore = ({
         tie === TIES.alone &&
           mentionsCode(proves ? context : `${elsewhere}\n${passage}\n${after}`),
       ],
-      [0.5, cautions],
+      [STRICT_CAUTION.test(context) ? 1 : 0.5, cautions],
       [ENTER.test(head) ? 1 : 0.5, ENTER.test(context)],
       [digits.length === 6 ? 1.5 : 0.5, digits.length > 4],
       [
         -2,
         YEARS.test(written) && tie < (provesHere ? TIES.named : TIES.announced),
       ],
-      [-5, !provesHere && OFFER.test(proves ? passage : context)],
+      [-5, mayBeCoupon && OFFER.test(proves ? nearby : context)],
+      [-2.5, isUnexplained],
       [-4, looksLikeRecord && isPurchase],
       [-4, !label?.proof && CALL.test(lead.slice(-30))],
     ])

@@ -20,7 +20,7 @@ export const TIES = {
 };
 
 const QUALIFIER = pattern`^(?: d[ei'] ?\S+)?$|${PROOF}$`;
-const ENDS_WITH_ENTER = pattern`${ENTER}(?: \S{1,6}){0,2}[\s:*"«“]*$`;
+const ENDS_WITH_ENTER = pattern`${ENTER}(?: \S{1,6}){0,2}[\s:*"«“„]*$`;
 const STARTS_WITH_ENTER = pattern`^\S{0,3} ?${ENTER}`;
 const STARTS_WITH_IS = pattern`^[\s*"»”]*(?:${IS}|[:–—-]|(?:as|als|comme|como) ${YOUR})`;
 

@@ -1,10 +1,13 @@
-import {PASSWORD} from '../words/code.js';
+import {CONFIRMATION, PASSWORD, PROOF} from '../words/code.js';
 import {
   ACCOUNT,
   CONFIRM,
   FINISH,
   IF,
+  LOOSE,
+  MAILBOX,
   NOT,
+  REFUSE,
   SIGN_IN,
   SIGN_UP,
 } from '../words/link.js';
@@ -19,14 +22,20 @@ export const isAboutAccount = words =>
 export const asksToConfirm = words =>
   CONFIRM.test(words) || (FINISH.test(words) && isAboutAccess(words));
 
+/** The same request as a heading puts it: "Address confirmation". */
+export const namesRequest = words =>
+  (CONFIRMATION.test(words) && MAILBOX.test(words)) ||
+  (PROOF.test(words) && PASSWORD.test(words));
+
 export const asksToAct = words => asksToConfirm(words) || SIGN_IN.test(words);
+
+/** As in "Unlock more" or "Forgot something?". */
+export const isSlogan = words => LOOSE.test(words) && !isAboutAccount(words);
 
 export const isTrade = words =>
   (OFFER.test(words) || PURCHASE.test(words)) && !isAboutAccount(words);
 
-/** "If that was not you, change your password", in mail about something else. */
-export const isWarning = (words, subject) =>
-  IF.test(words) &&
-  NOT.test(words) &&
-  PASSWORD.test(words) &&
-  !PASSWORD.test(subject);
+/** As in "If that was not you, change your password". */
+export const isWarning = words =>
+  ((IF.test(words) && NOT.test(words)) || REFUSE.test(words)) &&
+  PASSWORD.test(words);

@@ -14,12 +14,14 @@ const NEAR = 48;
 const LABEL = new RegExp(pattern`(${PROOF_CODE})|${CODE}`, 'g');
 const OTHER = pattern`${OFFER}|${PURCHASE}|${NUMBERED}`;
 const ENDS_WITH_OTHER = pattern`${OTHER}[ -]?$`;
+const OF = /^ d(?:'|[eiou]l? )/;
 const STARTS_WITH_OTHER = pattern`^ (?:d' ?|d[eiou]l? (?:la |votre |tu |su )?|ال)?${OTHER}`;
 const ENDS_WITH_OWNER = pattern`(?:${OTHER}|${HOLDING})-?$`;
+const OPENS_WITH_OTHER = pattern`^${YOUR} ${OTHER}(?:,| \()`;
 const ENDS_WITH_YOUR = pattern`${YOUR} $`;
 const ENDS_WITH_NUMBER = pattern`${NUMBER}$`;
 const ENDS_WITH_LEAD_IN = pattern`${LEAD_IN}$`;
-const JOINT = pattern`(?:${IS}(?: le| el)?)?[\s:=.,*"'«“「【(\[>→–—-]{0,12}$`;
+const JOINT = pattern`(?:${IS}(?: le| el)?)?[\s:=.,*"'«»“„‘「『【(\[>→–—-]{0,12}$`;
 const ANNOUNCING = pattern`${IS}|[:=→–—]| - `;
 
 /**
@@ -40,6 +42,9 @@ export const labelsIn = sentence =>
       after,
       other,
       bare: ENDS_WITH_YOUR.test(before.slice(-NEAR)),
+      qualified:
+        (/[a-z] $/.test(before.slice(-2)) || OF.test(after)) &&
+        !YOUR.test(before.slice(-NEAR)),
       proof: Boolean(isProof) || PROOF.test(phrase),
     };
   });
@@ -59,9 +64,15 @@ export const splitJoint = lead => {
 };
 
 /** Whether the words before a number call it something other than a code. */
-export const namesOtherNumber = (lead, label) => {
-  const {words, announces} = splitJoint(label?.after ?? lead);
-  if (ENDS_WITH_LEAD_IN.test(words)) {
+export const namesOtherNumber = ({head, lead}, label) => {
+  // A line break announces a number as a colon does.
+  const {words, announces} = splitJoint(
+    (label?.after ?? lead) + (head ? '' : ':'),
+  );
+  if (
+    ENDS_WITH_LEAD_IN.test(words) ||
+    (!label && OPENS_WITH_OTHER.test(lead))
+  ) {
     return true;
   }
   if (label?.proof && announces && !words.includes(',')) {
@@ -73,6 +84,8 @@ export const namesOtherNumber = (lead, label) => {
       ENDS_WITH_OWNER.test(owner) || !(ENTER.test(lead) || (label && !owner))
     );
   }
-  // "The code for your order is 1234" is a code; "for order 1234" is not.
-  return ENDS_WITH_OWNER.test(words) && !(label && announces);
+  // "For order 1234" is no code; "the code for your order is 1234" is one, and
+  // "dear customer, 1234" may be.
+  const isParted = (label && announces) || lead.endsWith(', ');
+  return ENDS_WITH_OWNER.test(words) && !isParted;
 };

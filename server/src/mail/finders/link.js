@@ -5,6 +5,7 @@ import {fold} from '../words/terms.js';
 import {best} from './best.js';
 import {findCode} from './code.js';
 import {subjectFacts} from './linkFacts.js';
+import {linkPurpose} from './linkPurpose.js';
 import {linkScore} from './linkScore.js';
 import {searchable} from './numbers.js';
 
@@ -32,7 +33,7 @@ const inContext = (text, links, index) => {
   };
 };
 
-/** The one link that confirms, signs in or resets, or null. */
+/** The one link that confirms, signs in or resets, as `{url, purpose}`, or null. */
 export const findActionLink = (subject, {text, links}) => {
   if (links.length === 0) {
     return null;
@@ -43,5 +44,10 @@ export const findActionLink = (subject, {text, links}) => {
     start < MAX_SEARCHED_CHARACTERS && opensPage(url)
       ? linkScore(inContext(text, links, index), title, hasCode)
       : 0;
-  return best(links, scoreOf)?.url ?? null;
+  const link = best(links, scoreOf);
+  if (!link) {
+    return null;
+  }
+  const context = inContext(text, links, links.indexOf(link));
+  return {url: link.url, purpose: linkPurpose(context, title.text)};
 };

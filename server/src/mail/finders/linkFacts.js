@@ -1,13 +1,17 @@
-import {CAUTION} from '../words/code.js';
+import {CAUTION, PASSWORD} from '../words/code.js';
 import {
   ACTION_PATH,
   ASIDE,
+  DONE,
   FOLLOW,
   LINK,
   NEUTRAL,
   OR,
+  OTHER_TOPIC,
   REFUSE,
+  RESET,
   SIGN_IN,
+  VERIFY,
   YES,
 } from '../words/link.js';
 import {
@@ -15,7 +19,9 @@ import {
   asksToConfirm,
   isAboutAccess,
   isAboutAccount,
+  isSlogan,
   isTrade,
+  namesRequest,
 } from './intent.js';
 import {readPath} from './linkPath.js';
 
@@ -36,18 +42,29 @@ export const labelFacts = ({label, spelledOut}) => {
     mute:
       !confirms && !signsIn && (spelledOut || agrees || NEUTRAL.test(label)),
     ofAccount: isAboutAccount(label),
-    aside: ASIDE.test(label),
+    ofPassword: PASSWORD.test(label),
+    advertises: isSlogan(label),
+    // "Verify in the app" still verifies.
+    aside: (confirms ? OTHER_TOPIC : ASIDE).test(label),
     refuses: REFUSE.test(label) || isTrade(label),
   };
 };
 
+/** The sentence that holds a link or, if it stands alone, leads up to it. */
+export const sentenceOf = (label, {head, tail, lead}) =>
+  `${label && tail ? head : lead} ${tail}`;
+
 export const sentenceFacts = ({before, after, label}, around) => {
   const {head, tail, lead, previous, next} = around;
-  const sentence = `${label && tail ? head : lead} ${tail}`;
+  const sentence = sentenceOf(label, around);
   const namesLink = LINK.test(`${lead} ${label}`);
   return {
     acts: asksToAct(sentence) && !isTrade(sentence),
     confirms: asksToConfirm(sentence),
+    verifiesAccount:
+      VERIFY.test(sentence) &&
+      !DONE.test(sentence) &&
+      isAboutAccount(`${previous} ${sentence}`),
     neighbourActs: asksToAct(`${before}\n${next}`),
     ofAccount: isAboutAccount(`${previous} ${lead} ${tail}`),
     cautions: CAUTION.test(before + after),
@@ -73,14 +90,18 @@ export const addressFacts = url => {
 };
 
 export const subjectFacts = text => {
-  const acts = asksToAct(text) && !isTrade(text);
+  const reports = DONE.test(text) && !LINK.test(text);
+  const confirms = asksToConfirm(text) || (!reports && namesRequest(text));
+  const acts = (confirms || SIGN_IN.test(text)) && !isTrade(text);
   return {
     text,
     acts,
-    confirms: acts && asksToConfirm(text),
+    confirms: acts && confirms,
     namesLink: acts && LINK.test(text),
     hints: !acts && (isAboutAccess(text) || LINK.test(text)),
     ofAccount: isAboutAccount(text),
-    trades: isTrade(text),
+    trades: isTrade(text) || isSlogan(text),
+    reports,
+    offersReset: !reports && (PASSWORD.test(text) || RESET.test(text)),
   };
 };

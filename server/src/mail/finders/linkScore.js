@@ -1,6 +1,6 @@
 import {weigh} from './best.js';
-import {isWarning} from './intent.js';
 import {addressFacts, labelFacts, sentenceFacts} from './linkFacts.js';
+import {isRuledOut} from './linkVeto.js';
 import {surroundings} from './sentences.js';
 
 /** The evidence that a link is the one that confirms, signs in or resets. */
@@ -13,28 +13,7 @@ export const linkScore = (link, subject, hasCode) => {
   const {mute} = label;
   const {personal} = address;
   const confirmsAccount = label.confirms && label.ofAccount;
-  const speaksForItself =
-    label.confirms ||
-    label.signsIn ||
-    label.agrees ||
-    sentence.acts ||
-    address.acts;
-  // A code explains the mail's talk of verifying, so its links need more.
-  const isPresented = hasCode
-    ? mute &&
-      (button || (spelledOut && sentence.points && sentence.offersChoice))
-    : button ||
-      sentence.neighbourActs ||
-      sentence.points ||
-      sentence.introduces ||
-      !sentence.holdsLink ||
-      !spelledOut;
-  if (
-    !(speaksForItself || isPresented) ||
-    [label, sentence, address].some(({refuses}) => refuses) ||
-    (label.aside && !(confirmsAccount && (button || subject.acts))) ||
-    isWarning(`${around.lead} ${link.label}`, subject.text)
-  ) {
+  if (isRuledOut({link, around, label, sentence, address, subject, hasCode})) {
     return 0;
   }
   const offered = personal && (mute || button);
@@ -52,6 +31,7 @@ export const linkScore = (link, subject, hasCode) => {
 
     [mute ? 3 : 1, sentence.acts],
     [1, mute && sentence.acts && sentence.confirms],
+    [2, button && sentence.verifiesAccount],
     [mute ? 2 : 1, !sentence.acts && sentence.neighbourActs],
     [
       1,

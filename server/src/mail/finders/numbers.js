@@ -1,10 +1,14 @@
 import {withoutInvisibles} from '../text.js';
+import {PROOF_CODE} from '../words/code.js';
 import {CURRENCY, STREET, UNIT} from '../words/otherNumbers.js';
 import {fold, LETTER, pattern} from '../words/terms.js';
 import {unwrap} from './sentences.js';
 
+export const YEARS = /^(?:(?:19|20)\d\d[ -]?){1,2}$/;
+
 const REACH = 300;
-const ADDRESS = /(?::\/\/|www\.)[!-~]+|(?<![\w.+-])[\w.+-]+@[\w.-]*\w/g;
+const ADDRESS =
+  /(?::\/\/|www\.|[?&]\w{1,32}=)[!-~]+|(?<![\w.+-])[\w.+-]+@[\w.-]*\w/g;
 const LOCAL_DIGIT = /[٠-٩۰-۹०-९০-৯๐-๙]/g;
 const LOCAL_ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
 const CELLS = /^\d{1,3}(?: ?\n[\s–-]{0,9}\d{1,3}(?= ?$)){1,16}/gm;
@@ -14,7 +18,7 @@ const CODE_SHAPE =
   /^(?:\d{4,8}|\d{3}(?:[ -]| [-–] )\d{3}|\d{4}[ -]\d{4}|\d\d(?:[ -]\d\d){2}|\d\d(?: \d\d){1,3}|\d(?:[ -]\d){3,7})$|^\d{5,8}(?=[ ,]\d\d?$)/;
 
 // A single letter and a hyphen, as in G-123456, is a brand's mark on a code.
-const JOINED_BEFORE = pattern`(?:${LETTER}|[#+/\\&]|\w[_=.]|\w\w-|[x•]{2}[ -]?|\*{3}[ -]?|${CURRENCY} ?)$`;
+const JOINED_BEFORE = pattern`(?:${LETTER}|[#+/\\&]|\w[_.]|\w\w-(?<!${PROOF_CODE}-)|[x•]{2}[ -]?|\*{3}[ -]?|${CURRENCY} ?)$`;
 const JOINED_AFTER = pattern`^(?:${LETTER}|[_./-][a-z\d]|\+| ?${CURRENCY}| ?${UNIT}|(?: ${LETTER}+){1,3} ${STREET})`;
 
 const asciiDigit = digit => {

@@ -1,13 +1,16 @@
 // A stop after a short word, as in "no. 5", more often ends an abbreviation.
-const STOP = /(?<!(?:^|\s)(?:no|nr|n|ref|tel|ext|num|inc))\.\s+|[!?;]\s*|[。।]/;
+const STOP =
+  /(?<!(?:^|\s)(?:no|nr|n|ref|tel|ext|num|inc|std|bzw|ggf))\.\s+|[!?;]\s*|[。।]/;
 const STOP_OR_LINE = new RegExp(`${STOP.source}|\\n`);
 const WRAPPED_LINE =
   /\n(?<=[\p{L},] ?\n)(?:(?=\p{Ll})|(?=\p{Lu})(?<=.{60}\n))/gu;
+const TOUCHING_STOP = /\.(?<=\s\d{4,8}\.)(?=[A-Z][a-z])/g;
 
 const hasWords = sentence => /[\p{L}\d©]/u.test(sentence);
 
-/** Rejoins lines that were broken only to fit a width. */
-export const unwrap = text => text.replace(WRAPPED_LINE, ' ');
+/** Rejoins lines broken only to fit a width, and parts sentences that touch. */
+export const unwrap = text =>
+  text.replace(WRAPPED_LINE, ' ').replace(TOUCHING_STOP, '. ');
 
 /**
  * The words around a spot in the text. `head` and `tail` are the two halves of

@@ -1,9 +1,9 @@
 import {pattern, terms} from './terms.js';
 
 export const PASSWORD = terms(`
-  *password, *passwort, *kennwort, mot de passe, contraseña, clave, senha, wachtwoord, hasło
-  heslo, şifre*, *lösenord, *passord, *salasana, jelszó, parola, kata sandi, парол*, 密码, 密碼, パスワード
-  비밀번호
+  *password, *passwort, *kennwort, mot de passe, contraseña, clave, senha, wachtwoord, hasło, hasła
+  heslo, hesla, şifre*, *lösenord, *passord, *passordet, adgangskode, *salasana, jelszó, parola
+  kata sandi, mật khẩu, парол*, 密码, 密碼, パスワード, 비밀번호
 `);
 
 const CODE_WORD = terms(`
@@ -21,7 +21,7 @@ export const CODE = pattern`${PASSWORD}|${CODE_WORD}`;
 
 /** Names that only a code for proving something has. */
 export const PROOF_CODE = terms(`
-  otp, totp, 2fa, mfa, pin, tan, mtan, passcode, pincode, verification number, security number
+  otp, totp, 2fa, mfa, pin, nip, tan, mtan, passcode, pincode, verification number, security number
   authentication number, one time number, login number, sign in number, activation number
   activation id, prüfnummer, prüfzahl, verifizierungsnummer, geheimzahl, freigabenummer
   sicherheitsnummer, aktivierungsnummer, magic number, secret number, numéro de vérification
@@ -31,23 +31,25 @@ export const PROOF_CODE = terms(`
 
 export const PROOF = terms(`
   verif*, weryfik*, authenti*, autenti*, auth, validat*, validac*, validaz*, valider, validar
-  validier*, activat*, activac*, activer, activar, activa, aktiv*, aktyw*, attiva*, ativa*
-  activer*, securit*, secure, segur*, sicherheit*, sicurezza, beveilig*, sign in, signing in
-  sign on, log in, logging in, log on, sign up, signing up, regist*, rejestr*, one time
-  single use, two factor, two step, 2 step, temporar*, temporair*, temporal, reset*, recover*
-  access, accès, accéder, acceso, acceder, acesso, acessar, accesso, accedere, identi*, unlock*
-  pairing, it's you, really you, prove, approv*, signs you in, sign you in, *anmeld*, anzumelden
-  einlogg*, einmal*, *prüf*, freischalt*, freigabe*, zugang*, zurücksetz*, zurückzusetzen
-  wiederherstell*, zwei faktor*, connexion, connecter, inscri*, usage unique, réinitialis*
-  récupér*, sesión, sessão, entrar, ingresar, un solo uso, uso único, restablec*, comprob*
-  redefin*, cadastr*, monouso, reimpost*, inlog*, loggen, eenmalig*, toegang*, logowan*, zalogow*
-  jednoraz*, bezpiecz*, ověř*, overov*, přihl*, prihlas*, engång*, engangs*, logga in, innlogg*
-  säkerhet*, sikkerhe*, vahvist*, kirjautu*, ellenőrz*, belépés*, hitelesít*, doğrula*, giriş*
-  güvenlik, tek kullanımlık, masuk, xác minh, xác thực, đăng nhập, подтвер*, підтвер*, потвър*
-  провероч*, провер*, перевір*, вход*, войти, вхід, однораз*, авториз*, регистр*, активац*
-  безопасн*, восстанов*, сброс*, επαληθευσ*, συνδεσ*, ασφαλει*, 验证, 驗證, 登录, 登入, 注册, 註冊, 激活, 安全, 动态
-  一次性, 認証, 本人確認, ログイン, ワンタイム, セキュリティ, 登録, 인증, 로그인, 보안, 일회용, ยืนยัน, เข้าสู่ระบบ, تحقق, دخول, تفعيل
-  تأیید, تایید, ورود, אימות, כניסה, सत्यापन, सत्यापित, वेरिफ, लॉगिन, ओटीपी, যাচাই
+  validier*, activat*, activac*, activer, activar, activa, aktiv*, aktyw*, attiva*, ativa*, activer*
+  securit*, secure, segur*, sicherheit*, sicurezza, beveilig*, sign in, signing in, sign on, log in
+  logging in, log on, sign up, signing up, regist*, rejestr*, one time, single use, two factor
+  two step, 2 step, temporar*, temporair*, temporal, reset*, recover*, access, accès, accéder
+  acceso, acceder, acesso, acessar, accesso, accedere, identi*, unlock*, pairing, new device
+  this device, it's you, really you, prove, signing code, signature code, approv*, signs you in
+  sign you in, *anmeld*, anzumelden, einlogg*, einmal*, *prüf*, freischalt*, freigabe*, zugang*
+  zurücksetz*, zurückzusetzen, wiederherstell*, zwei faktor*, neues gerät, dieses gerät, connexion
+  connecter, inscri*, usage unique, nouvel appareil, cet appareil, réinitialis*, récupér*, sesión
+  sessão, entrar, ingresar, un solo uso, nuevo dispositivo, este dispositivo, uso único, restablec*
+  comprob*, firma digital, de firma, firmar, redefin*, cadastr*, monouso, reimpost*, inlog*, loggen
+  eenmalig*, toegang*, logowan*, zalogow*, jednoraz*, bezpiecz*, ověř*, overov*, přihl*, prihlas*
+  engång*, engangs*, logga in, innlogg*, säkerhet*, sikkerhe*, vahvist*, kirjautu*, ellenőrz*
+  belépés*, hitelesít*, doğrula*, giriş*, güvenlik, tek kullanımlık, masuk, xác minh, xác thực
+  đăng nhập, подтвер*, підтвер*, потвър*, провероч*, провер*, перевір*, вход*, войти, вхід, однораз*
+  авториз*, регистр*, активац*, безопасн*, восстанов*, сброс*, επαληθευσ*, συνδεσ*, ασφαλει*, 验证, 驗證
+  登录, 登入, 注册, 註冊, 激活, 安全, 动态, 一次性, 認証, 本人確認, ログイン, ワンタイム, セキュリティ, 登録, 인증, 로그인, 보안, 일회용, ยืนยัน
+  เข้าสู่ระบบ, تحقق, دخول, تفعيل, تأیید, تایید, ورود, אימות, כניסה, सत्यापन, सत्यापित, वेरिफ, लॉगिन
+  ओटीपी, যাচাই
 `);
 
 /** Speaks of proof too, but not in mail about a purchase. */
@@ -67,14 +69,26 @@ export const ENTER = terms(`
   εισαγ*, 输入, 輸入, 填写, 填寫, 入力, 입력, กรอก, ป้อน, أدخل, إدخال, استخدم, وارد, הזן, הזינו, दर्ज
 `);
 
-/** What senders say of a code: it soon expires, and is for one person. */
-export const CAUTION = terms(`
-  minut*, min, mins, minuut*, dakika, menit, phút, perc*, минут*, хвилин*, λεπτα, expire*, expira*
-  valid for, only once, gültig, verfällt, valable, caduca, válido, scade, geldig, 有效, 有効, 유효
-  not share, never share, don't share, anyone, didn't request, not request, didn't ask, ignor*
-  niemand*, nicht weiter, à personne, partagez, nadie, compartas, ninguém, nessuno, nikomu
-  kimseyle, никому, нікому, 分钟, 分鐘, 分間, 分以内, 泄露, 분 이내, 분간, นาที, دقائق, دقيقة, دقیقه, דקות, मिनट
+const MINUTES = terms(`
+  minut*, min, mins, minuut*, dakika, menit, phút, perc, percig, percen, минут*, хвилин*, λεπτα, 分钟
+  分鐘, 分間, 分以内, 분 이내, 분간, นาที, دقائق, دقيقة, دقیقه, דקות, मिनट
 `);
+
+const SECRECY = terms(`
+  not share, never share, don't share, didn't request, not request, didn't ask, niemand*
+  nicht weiter, à personne, nadie, compartas, ninguém, nessuno, nikomu, kimseyle, никому, нікому, 泄露
+`);
+
+/** What is said of a proof and never of a coupon. */
+export const STRICT_CAUTION = pattern`${MINUTES}|${SECRECY}`;
+
+const WARNING = terms(`
+  expire*, expira*, valid for, only once, gültig, verfällt, valable, caduca, válido, scade, geldig
+  有效, 有効, 유효, anyone, ignor*, partagez
+`);
+
+/** What senders say of a code: it soon expires, and is for one person. */
+export const CAUTION = pattern`${STRICT_CAUTION}|${WARNING}`;
 
 export const IS = terms(`
   is, are, be, reads, it's, ist, lautet, est, voici, es, è, e, este, är, er, on, je, jest, to

@@ -1,49 +1,82 @@
-import {terms} from './terms.js';
+import {pattern, terms} from './terms.js';
+
+export const RESET = terms(`
+  reset, recover, recovery, new password, set password, a password, change password, create password
+  forgot*, zurücksetzen, zurückzusetzen, wiederherstell*, neues passwort, neues kennwort, vergessen
+  réinitialis*, récupération, nouveau mot de passe, oublié, restablec*, recuperar, recupera
+  recuperación, nueva contraseña, contraseña nueva, olvidaste, olvidado, redefin*, recuperação
+  nova senha, esqueceu, reimposta*, nuova password, dimenticat*, opnieuw in*, nieuw wachtwoord
+  resetten, vergeten, zreset*, resetuj, nowe hasło, obnovit, nové heslo, återställ, nulstil
+  tilbakestill, resetează, palauta, sıfırla*, atur ulang, đặt lại, сброс*, восстанов*, скинути
+  επαναφορ*, 重置, 找回, 新密码, 重設, 再設定, リセット, 재설정, إعادة تعيين, איפוס, रीसेट
+`);
+
+export const VERIFY = terms(`
+  confirm, confirming, verify, verifying, verification, validate, validation, activate, activating
+  activation, reactivate, authenticate, authorize, authorise, approve, unlock, opt in, accept
+  subscribe me, really yours, bestätige, bestätigen, bestätigungslink, zur bestätigung, verifizier*
+  aktiviere, aktivieren, aktivierung*, freischalten, freizuschalten, annehmen, confirmer, confirmez
+  confirme, vérifier, vérifiez, valider, validez, activer, activez, j'active, je valide, je vérifie
+  bestätigst, aktivierst, confirmes, verifiques, actives, valides, accepter, confirmar*, confirma
+  confírmal*, confirmo, verificar, verifica, verifique, verificación, comprobar, validar, valida
+  activar*, activa, activación, aceptar, ativar, ative, aceitar, conferma, confermare, confermo
+  verificare, convalida*, accetta, attiva, attivare, bevestig, bevestigen, accepteer, accepteren
+  verifieer, verifiëren, activeer, activeren, potwierdź, potwierdzić, potwierdzam, zweryfik*
+  aktywuj, aktywować, potvrdit, potvrďte, ověřit, ověřte, aktivovat, bekräfta, bekræft, bekreft
+  verifiera, aktivera, aktiver, vahvista, megerősít*, erősít*, confirmați, activează, doğrula
+  doğrulayın, doğrulamak, onayla, onaylayın, onaylamak, etkinleştir*, verifikasi, konfirmasi
+  aktifkan, xác nhận, xác minh, xác thực, kích hoạt, подтвердит*, подтверждения, активир*, активации
+  підтверд*, потвърд*, επιβεβαιωσ*, επαληθευσ*, 验证, 驗證, 激活, 啟用, 确认, 確認您, 確認電子, アドレスを確認, アドレスの確認
+  本人確認, 登録を確認, 認証, 本登録, 有効化, 인증, 활성화, ยืนยัน, تأكيد, تفعيل, تأیید, تایید, אימות, אישור, सत्यापित
+  पुष्टि
+`);
 
 /** Asks to confirm, activate or reset: the request, never "confirmed". */
-export const CONFIRM = terms(`
-  confirm, confirming, verify, verifying, verification, validate, validation, activate, activating
-  activation, reactivate, authenticate, authorize, authorise, approve, reset, recover, recovery
-  unlock, opt in, new password, set password, a password, change password, create password, accept
-  subscribe me, forgot*, really yours, olvidaste, olvidado, esqueceu, dimenticat*, vergeten
-  bestätige, bestätigen, bestätigungslink, zur bestätigung, verifizier*, aktiviere, aktivieren
-  aktivierung*, freischalten, freizuschalten, zurücksetzen, zurückzusetzen, neues passwort
-  neues kennwort, annehmen, vergessen, confirmer, confirmez, confirme, vérifier, vérifiez, valider
-  validez, activer, activez, réinitialis*, j'active, je valide, je vérifie, bestätigst, aktivierst
-  confirmes, verifiques, actives, valides, nouveau mot de passe, accepter, oublié, confirmar*
-  confirma, confírmal*, confirmo, verificar, verifica, verifique, verificación, validar, valida
-  activar*, activa, activación, restablec*, recuperar, recupera, nueva contraseña
-  contraseña nueva, aceptar, ativar, ative, redefin*, nova senha, aceitar, conferma, confermare
-  confermo, verificare, attiva, attivare, reimposta*, nuova password, bevestig, bevestigen
-  verifieer, verifiëren, activeer, activeren, opnieuw in*, nieuw wachtwoord, resetten, potwierdź
-  potwierdzić, potwierdzam, zweryfik*, aktywuj, aktywować, zreset*, resetuj, nowe hasło, potvrdit
-  potvrďte, ověřit, ověřte, aktivovat, obnovit, bekräfta, bekræft, bekreft, verifiera, aktivera
-  aktiver, återställ, nulstil, vahvista, megerősít*, erősít*, confirmați, doğrula, doğrulayın
-  doğrulamak, onayla, onaylayın, onaylamak, etkinleştir*, sıfırla*, verifikasi, konfirmasi
-  aktifkan, atur ulang, xác nhận, xác minh, xác thực, kích hoạt, đặt lại, подтвердит*
-  подтверждения, активир*, активации, сброс*, восстанов*, підтверд*, скинути, потвърд*
-  επιβεβαιωσ*, επαληθευσ*, επαναφορ*, 验证, 驗證, 激活, 啟用, 确认, 確認您, 確認電子, アドレスを確認, アドレスの確認, 本人確認, 登録を確認
-  重置, 重設, 認証, 本登録, 有効化, 再設定, リセット, 인증, 재설정, 활성화, ยืนยัน, تأكيد, تفعيل, إعادة تعيين, تأیید, تایید
-  אימות, אישור, איפוס, सत्यापित, पुष्टि, रीसेट
+export const CONFIRM = pattern`${VERIFY}|${RESET}`;
+
+export const NO_PASSWORD = terms(`
+  passwordless, no password, without a password, ohne passwort, kein passwort, sans mot de passe
+  sin contraseña, sem senha, senza password
 `);
 
-export const SIGN_IN = terms(`
-  sign in, sign me in, sign you in, signed in, signing in, sign into, log in, log me in
-  log you in, logged in, one time link, passwordless, angemeldet, ohne passwort, sans mot de passe
-  votre session, sin contraseña, log into, log on, magic*, magique, mágico, access your, access my, access link
-  anmeld*
-  anzumelden, einloggen, einzuloggen, connecter, connectez, connecte, connexion, accéder, sesión, sessão, entrar, entra
-  acced*, acceso, accesso, acess*, ingresar, inlog*, zaloguj, zalogować, logowani*, přihlás*
-  logga in, logg inn, log ind, kirjaudu, giriş, masuk, đăng nhập, войти, вход*, увійти, συνδεσ*
-  登录, 登入, ログイン, サインイン, 로그인, เข้าสู่ระบบ, الدخول, ورود, התחבר, लॉगिन
+const LOG_IN = terms(`
+  sign in, sign me in, sign you in, signed in, signing in, sign into, log in, log me in, log you in
+  logged in, one time link, angemeldet, votre session, ma session, log into, log on, magic*, magique
+  mágico, access your, access my, access link, anmeld*, anzumelden, einloggen, einzuloggen
+  connecter, connectez, connecte, connexion, accéder, sesión, sessão, entrar, entra, acced*, acceso
+  accesso, acess*, ingresar, inlog*, zaloguj, zalogować, logowani*, přihlás*, logga in, logg inn
+  log ind, kirjaudu, giriş, masuk, đăng nhập, войти, вход*, увійти, συνδεσ*, 登录, 登入, ログイン, サインイン
+  로그인, เข้าสู่ระบบ, الدخول, ورود, התחבר, लॉगिन
 `);
+
+export const SIGN_IN = pattern`${LOG_IN}|${NO_PASSWORD}`;
 
 export const FINISH = terms(`
   finish*, complete, set, choose, create, pick, change, update, abschließen, abzuschließen
-  festlegen, ändern, vergeben, einrichten, finalis*, finaliz*, termine*, termina*, choisi*
-  défini*, créer, modifier, changer, completa*, cambia*, crea, crear, elegir, elige, establec*
-  conclu*, criar, alterar, voltooi*, dokończ, new, neu, neues, nouveau, nueva, nova, nuova, nieuw
-  nowe, yeni, новый, заверш*, 完成, 完了, 設定, 완료
+  festlegen, ändern, vergeben, einrichten, finalis*, finaliz*, termine*, termina*, choisi*, défini*
+  créer, modifier, changer, completa*, cambia*, crea, crear, elegir, elige, establec*, conclu*
+  criar, alterar, voltooi*, dokończ*, zmień, ustaw, wijzig*, instellen, imposta, scegli, new, neu
+  neues, nouveau, nueva, nova, nuova, nieuw, nowe, yeni, новый, заверш*, сменить, изменить, задать
+  完成, 完了, 設定, 変更, 修改, 완료, 변경
+`);
+
+/** Words for confirming that advertising likes too. */
+export const LOOSE = terms(`
+  unlock, reset, recover, recovery, forgot*, freischalten, vergessen, oublié, recupera, recuperar
+  olvidaste, olvidado, esqueceu, dimenticat*, vergeten
+`);
+
+/** Tells that the thing has happened already. */
+export const DONE = terms(`
+  success*, changed, been reset, was reset, updated, completed, confirmed, verified, activated
+  enabled, for confirming, for verifying, for activating, detected, new sign in, new log in
+  signed in, logged in, is complete, verification complete, registration complete, reset complete
+  erfolgreich, geändert, zurückgesetzt, bestätigt, aktiviert, abgeschlossen, erkannt, neue anmeldung
+  succès, été modifié*, été réinitialisé, été confirmé*, été activé*, été validé*, réussi*
+  est activé*, est confirmé*, est validé*, avoir confirmé, avoir validé, avoir activé
+  nouvelle connexion, cambiad*, restablecid*, actualizad*, confirmad*, verificad*, activad*, éxito
+  exitos*, por confirmar, por verificar, por activar, nuevo inicio, sucesso, alterad*, modificata
+  gewijzigd, успешно, изменен, 成功, されました, しました
 `);
 
 export const SIGN_UP = terms(`
@@ -51,9 +84,10 @@ export const SIGN_UP = terms(`
   anmeldung, inscri*, alta, cadastro, iscrizione, rejestr*, регистрац*, 注册, 註冊, 登録, 가입
 `);
 
-export const OR = terms(
-  'or, alternativ*, oder, ou, oppure, lub, veya, или, 或, または, 또는',
-);
+export const OR = terms(`
+  or, alternativ*, can also, oder, ou, o bien, o abre, o haz, o pulsa, o usa, oppure, lub, veya, или
+  或, または, 또는
+`);
 
 export const IF = terms(
   'if, falls, wenn, sollte*, si, sinon, se, caso, als, jeśli, если, 如果, 如非, 場合',
@@ -63,11 +97,18 @@ export const NOT = terms(`
   not, *n't, nicht, pas, sinon, no, non, não, niet, nie, не, 非, 不, ない
 `);
 
-export const ACCOUNT = terms(`
-  e mail*, mail, address, account*, identit*, device, subscri*, newsletter, adres*, *konto
-  compte, abonn*, correo, cuenta, dirección, suscri*, conta, endereço, indirizzo
-  e post*, hesab*, akun, почт*, адрес*, аккаунт*, 邮箱, 郵件, 信箱, 账, 帳, メール, アカウント, 이메일, 계정
+export const MAILBOX = terms(`
+  e mail*, mail, address, adres*, correo, dirección, endereço, indirizzo, e post*, почт*, адрес*, 邮箱
+  郵件, 信箱, メール, 이메일
 `);
+
+const MEMBERSHIP = terms(`
+  account*, identit*, device, your access, my access, recover access, subscri*, newsletter, *konto
+  zugang, compte, votre accès, mon accès, abonn*, cuenta, tu acceso, mi acceso, recuperar acceso
+  suscri*, conta, hesab*, akun, аккаунт*, 账, 帳, アカウント, 계정
+`);
+
+export const ACCOUNT = pattern`${MAILBOX}|${MEMBERSHIP}`;
 
 export const FOLLOW = terms(`
   open, visit, click, tap, follow, head to, go to, öffne*, klick*, besuche*, ouvre*, clique*
@@ -89,27 +130,31 @@ export const NEUTRAL = terms(`
 `);
 
 /** Links that serve something else, whichever words they share. */
-export const ASIDE = terms(`
-  questions, fragen, dudas, preguntas
-  viewing, display*, dargestellt, angezeigt, affiche*, visualiz*, the app, our app, with us, in touch
-  privacy, terms, legal, policy, help, support, faq, contact, preferences, settings, manage, blog
-  how to, why, tips, guide, docs, learn more, read more, browser version, in browser, your browser
-  view online, activity, app store, google play, download, track your, datenschutz*, impressum
-  agb, hilfe, kontakt, einstellungen, im browser, confidentialité, cgu, conditions, mentions, aide
-  paramètres, privacidad*, términos, termos, condiciones, ayuda, soporte, preferencias, ajuda
+export const OTHER_TOPIC = terms(`
+  questions, fragen, dudas, preguntas, viewing, display*, dargestellt, angezeigt, affiche*
+  visualiz*, with us, in touch, privacy, terms, legal, policy, help, support, faq, contact
+  preferences, settings, manage, blog, the reply, comment*, thread, topic, how to, why, tips, guide
+  docs, read more, learn, how it works, browser version, view online, activity, app store
+  google play, download, track your, datenschutz*, impressum, agb, hilfe, kontakt, einstellungen
+  mehr erfahren, confidentialité, cgu, conditions, mentions, aide, paramètres, en savoir plus
+  privacidad*, términos, termos, condiciones, ayuda, soporte, preferencias, más información, ajuda
   aiuto, pomoc, помощь, 隐私, 帮助, ヘルプ, 規約, 도움말
 `);
 
+const PLACE = terms('the app, our app, in browser, your browser, im browser');
+
+export const ASIDE = pattern`${OTHER_TOPIC}|${PLACE}`;
+
 export const REFUSE = terms(`
-  unsub*, opt out, not me, not you, *n't you, *n't me, didn't request, did not request
-  didn't make, did not make, didn't do, did not do, didn't change, did not change, *n't recogni*
-  not recogni*, secure your, secure my, deny, decline, reject, revoke, disavow, cancel*, report
-  block, lock, delete, deactivate, to stop, no longer wish, no longer want, nicht mehr erhalten
-  plus recevoir, dejar de recibir, abmeld*, abbestell*, austragen, nicht du, du das nicht
-  sie das nicht, nicht sie, ich nicht, ablehnen, sperren, désinscri*, désabonn*, pas vous, pas moi
-  pas à l'origine, refuser, annuler, signaler, de baja, no fuiste, no has sido, no fui, no he sido
-  rechazar, descadastr*, não foi você, disiscri*, annulla, non sei stato, afmeld*, uitschrijv*
-  wypisz, отпис*, не вы, 退订, 取消, 配信停止, 解除, 수신 거부
+  unsub*, opt out, not me, not you, *n't you, *n't me, didn't request, did not request, didn't make
+  did not make, didn't do, did not do, didn't change, did not change, *n't recogni*, not recogni*
+  secure your, secure my, deny, decline, reject, revoke, disavow, cancel*, report, block, lock
+  delete, deactivate, to stop, no longer wish, no longer want, nicht mehr erhalten, plus recevoir
+  dejar de recibir, abmeld*, abbestell*, austragen, nicht du, warst du nicht, waren sie nicht
+  du das nicht, sie das nicht, nicht sie, ich nicht, ablehnen, sperren, désinscri*, désabonn*
+  pas vous, pas moi, pas à l'origine, refuser, annuler, signaler, de baja, no fuiste, no has sido
+  no fui, no he sido, rechazar, descadastr*, não foi você, disiscri*, annulla, non sei stato
+  afmeld*, uitschrijv*, wypisz, отпис*, не вы, 退订, 取消, 配信停止, 解除, 수신 거부
 `);
 
 /** Parts of an address that tell what it does. */

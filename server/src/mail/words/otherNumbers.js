@@ -23,15 +23,16 @@ export const PURCHASE = terms(`
 
 /** Other things that are known by a number or a code. */
 export const NUMBERED = terms(`
-  reference, ref, case, customer, client, member, membership, employee, student, item, product
-  sku, model, serial, version, build, release, issue, policy, contract, error, fault, status, exit
-  response, source, zip, post, postal, area, country, dial*, sort, swift, branch, routing, tax
-  vat, bar, qr, colour, color, bank, banque, guichet, banco, sucursal, store, vendor, supplier
-  billing, tariff, commodity, airport, parking, dress, course, class, meeting, event, project
-  room, suite, box, ext, extension, phone, tel, telephone, fax, kunden*, mitglied*, artikel*
-  produkt*, vertrag*, vorgang*, referenz*, fehler*, plz, postleit*, postfach, bankleit*, steuer*
-  quell*, zimmer, hrb, durchwahl, telefon*, hotline, dossier, article, produit, contrat, erreur
-  chambre, poste, cliente, socio, producto, artículo, contrato, expediente, referencia, folio
+  reference, ref, case, customer, user name, phishing, client, member, membership, employee, student
+  item, product, sku, model, serial, version, build, release, issue, policy, contract, error, fault
+  status, exit, response, source, zip, post, postal, area, country, dial*, sort, swift, branch
+  routing, tax, vat, bar, qr, colour, color, bank, banque, guichet, banco, sucursal, store, vendor
+  supplier, billing, tariff, commodity, airport, parking, dress, course, class, meeting, event
+  project, job, office, hotel, rate, fare, campaign, room, suite, box, ext, extension, phone, tel
+  telephone, fax, kunden*, benutzername, mitglied*, artikel*, produkt*, vertrag*, vorgang*
+  referenz*, fehler*, plz, postleit*, postfach, bankleit*, steuer*, quell*, zimmer, hrb, durchwahl
+  telefon*, hotline, dossier, identifiant, article, produit, contrat, erreur, chambre, poste
+  cliente, nombre de usuario, socio, producto, artículo, contrato, expediente, referencia, folio
   caso, fiscal*, barras, produto, erro, cep, protocolo, prodotto, errore, cap, klant*, fout*
   pocztowy, błędu, klienta, posta, hata, müşteri, pos, ошибки, товара, клиента, индекс, договор*
   тел, телефон*, 错误, 錯誤, 邮政编, 邮编, 商品, 会员, 电话, 号, 號, エラー, 会員, 郵便, 電話, 오류, 우편, 상품, 회원
@@ -44,14 +45,14 @@ export const NUMBER = terms(`
 
 /** Words that make the number after them something else. */
 export const LEAD_IN = terms(`
-  ending, ending in, ending with, ends in, ends with, last four digits, last 4 digits, call
-  call us, call us on, call us at, dial, text, since, copyright, ©, (c), total, amount, balance
-  price, year, 〒, endziffer*, endend auf, endet auf, endung, seit, betrag, summe, jahr
-  terminant par, finissant par, appelez le, depuis, montant, terminada en, terminado en
-  termina en, acabada en, acabado en, llama al, desde, importe, final, 尾号, 尾號, 末尾, 下4桁, 끝자리
-  januar*, februar*, march, märz, april, may, mai, june, juni, july, juli, august, septemb*
-  octob*, oktober, novemb*, decemb*, dezember, jan, feb, mar, apr, jun, jul, aug, sep, sept, oct
-  nov, dec, janvier, février, mars, avril, juin, juillet, août
+  ending, ending in, ending with, ends in, ends with, last four digits, last 4 digits, call, call us
+  call us on, call us at, dial, text, since, copyright, ©, (c), total, amount, balance, price, year
+  such as, like, for example, 〒, endziffer*, endend auf, endet auf, endung, seit, betrag, summe
+  jahr, zum beispiel, terminant par, finissant par, appelez le, depuis, montant, par exemple
+  terminada en, terminado en, termina en, acabada en, acabado en, llama al, desde, importe
+  por ejemplo, final, 尾号, 尾號, 末尾, 下4桁, 끝자리, januar*, februar*, march, märz, april, may, mai, june
+  juni, july, juli, august, septemb*, octob*, oktober, novemb*, decemb*, dezember, jan, feb, mar
+  apr, jun, jul, aug, sep, sept, oct, nov, dec, janvier, février, mars, avril, juin, juillet, août
 `);
 
 /** These have a number, but "account code" may well be the one wanted. */

@@ -9,20 +9,14 @@ import {
   oneOf,
   string,
 } from '../../server/src/http/schemas.js';
-import {isLoopback} from '../../server/src/limits/clients.js';
-import {PREVIEW_ORIGIN} from './cors.js';
+import {fromNoForeignPage, fromThisMachine} from './guards.js';
 
-// A web page's request also comes from loopback, so its origin counts as well.
-const fromThisMachine = async ({socket, headers: {origin}}) => {
-  if (
-    !isLoopback(socket.remoteAddress) ||
-    (origin && !PREVIEW_ORIGIN.test(origin))
-  ) {
-    throw notFound();
-  }
-};
-
-const local = body => ({onRequest: fromThisMachine, schema: {body}});
+// A phone on the network buys and gets its pushes here too.
+const open = schema => ({onRequest: fromNoForeignPage, schema});
+const local = schema => ({
+  onRequest: [fromNoForeignPage, fromThisMachine],
+  schema,
+});
 
 const advance = answer({
   advance_days: {type: 'number', minimum: 0, maximum: 3650},
@@ -39,20 +33,20 @@ export const devRoutes = (
   {clock, verifier, resolver, pushSender},
   runDueJobs,
 ) => {
-  app.post('/dev/clock', local(advance), async ({body}) => {
+  app.post('/dev/clock', local({body: advance}), async ({body}) => {
     await clock.advance(body.advance_days);
     await runDueJobs();
     return {now: clock.now()};
   });
 
-  app.post('/dev/receipts', {schema: {body: purchase}}, async ({body}) => ({
+  app.post('/dev/receipts', open({body: purchase}), async ({body}) => ({
     receipt: await verifier.issue(body),
   }));
 
-  app.put('/dev/dns/*', local(zone), async ({params, body}) => {
+  app.put('/dev/dns/*', local({body: zone}), async ({params, body}) => {
     await resolver.publish(params['*'], body);
     return body;
   });
 
-  app.get('/dev/pushes', async () => ({pushes: pushSender.pushes}));
+  app.get('/dev/pushes', open(), async () => ({pushes: pushSender.pushes}));
 };

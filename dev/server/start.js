@@ -1,5 +1,4 @@
 import {startServer} from '../../server/src/server.js';
-import {allowPreview} from './cors.js';
 import {ensureDatabase} from './database.js';
 import {devRoutes} from './routes.js';
 import {readDevSettings} from './settings.js';
@@ -15,10 +14,8 @@ export const startDevServer = async env => {
   const starting = startServer({
     ...standIns,
     settings,
-    extendApp: async app => {
-      await allowPreview(app);
-      devRoutes(app, standIns, async () => (await starting).runDueJobs());
-    },
+    extendApp: app =>
+      devRoutes(app, standIns, async () => (await starting).runDueJobs()),
   });
   const server = await starting.catch(async error => {
     await closeStandIns();

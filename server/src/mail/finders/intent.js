@@ -3,14 +3,11 @@ import {
   ACCOUNT,
   CONFIRM,
   FINISH,
-  IF,
-  LOOSE,
   MAILBOX,
-  NOT,
-  REFUSE,
   SIGN_IN,
   SIGN_UP,
 } from '../words/link.js';
+import {IF, LOOSE, NOT, REFUSE} from '../words/otherLinks.js';
 import {OFFER, PURCHASE} from '../words/otherNumbers.js';
 
 export const isAboutAccess = words =>

@@ -1,19 +1,16 @@
 import {CAUTION, PASSWORD} from '../words/code.js';
 import {
   ACTION_PATH,
-  ASIDE,
-  DONE,
   FOLLOW,
   LINK,
   NEUTRAL,
   OR,
-  OTHER_TOPIC,
-  REFUSE,
   RESET,
   SIGN_IN,
   VERIFY,
   YES,
 } from '../words/link.js';
+import {ASIDE, DONE, OTHER_TOPIC, REFUSE} from '../words/otherLinks.js';
 import {
   asksToAct,
   asksToConfirm,

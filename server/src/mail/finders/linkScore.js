@@ -37,7 +37,7 @@ export const linkScore = (link, subject, hasCode) => {
       1,
       offered &&
         spelledOut &&
-        sentence.points &&
+        (sentence.points || (sentence.introduces && subject.confirms)) &&
         (subject.acts || sentence.neighbourActs),
     ],
     [1, offered && mute && sentence.ofAccount],

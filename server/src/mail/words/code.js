@@ -26,7 +26,7 @@ export const PROOF_CODE = terms(`
   activation id, prüfnummer, prüfzahl, verifizierungsnummer, geheimzahl, freigabenummer
   sicherheitsnummer, aktivierungsnummer, magic number, secret number, numéro de vérification
   número de verificación, número de verificação, numero di verifica, 验证码, 驗證碼, 校验码, 認證碼, 动态码, 動態碼
-  認証番号, 確認番号, 暗証番号, パスコード, 認証キー, 인증 번호
+  認証番号, 確認番号, 暗証番号, パスコード, 認証キー, 인증 번호, ओटीपी
 `);
 
 export const PROOF = terms(`

@@ -6,9 +6,9 @@ export const RESET = terms(`
   réinitialis*, récupération, nouveau mot de passe, oublié, restablec*, recuperar, recupera
   recuperación, nueva contraseña, contraseña nueva, olvidaste, olvidado, redefin*, recuperação
   nova senha, esqueceu, reimposta*, nuova password, dimenticat*, opnieuw in*, nieuw wachtwoord
-  resetten, vergeten, zreset*, resetuj, nowe hasło, obnovit, nové heslo, återställ, nulstil
-  tilbakestill, resetează, palauta, sıfırla*, atur ulang, đặt lại, сброс*, восстанов*, скинути
-  επαναφορ*, 重置, 找回, 新密码, 重設, 再設定, リセット, 재설정, إعادة تعيين, איפוס, रीसेट
+  resetten, vergeten, zreset*, resetuj, zapomnia*, nowe hasło, obnovit, nové heslo, återställ, glömt
+  glemt, nulstil, tilbakestill, resetează, palauta, sıfırla*, atur ulang, đặt lại, сброс*, забыли
+  восстанов*, скинути, επαναφορ*, 重置, 找回, 新密码, 重設, 再設定, リセット, 재설정, إعادة تعيين, איפוס, रीसेट
 `);
 
 export const VERIFY = terms(`
@@ -60,25 +60,6 @@ export const FINISH = terms(`
   完成, 完了, 設定, 変更, 修改, 완료, 변경
 `);
 
-/** Words for confirming that advertising likes too. */
-export const LOOSE = terms(`
-  unlock, reset, recover, recovery, forgot*, freischalten, vergessen, oublié, recupera, recuperar
-  olvidaste, olvidado, esqueceu, dimenticat*, vergeten
-`);
-
-/** Tells that the thing has happened already. */
-export const DONE = terms(`
-  success*, changed, been reset, was reset, updated, completed, confirmed, verified, activated
-  enabled, for confirming, for verifying, for activating, detected, new sign in, new log in
-  signed in, logged in, is complete, verification complete, registration complete, reset complete
-  erfolgreich, geändert, zurückgesetzt, bestätigt, aktiviert, abgeschlossen, erkannt, neue anmeldung
-  succès, été modifié*, été réinitialisé, été confirmé*, été activé*, été validé*, réussi*
-  est activé*, est confirmé*, est validé*, avoir confirmé, avoir validé, avoir activé
-  nouvelle connexion, cambiad*, restablecid*, actualizad*, confirmad*, verificad*, activad*, éxito
-  exitos*, por confirmar, por verificar, por activar, nuevo inicio, sucesso, alterad*, modificata
-  gewijzigd, успешно, изменен, 成功, されました, しました
-`);
-
 export const SIGN_UP = terms(`
   regist*, sign up, signing up, setup, setting up, up your account, up account, creating
   anmeldung, inscri*, alta, cadastro, iscrizione, rejestr*, регистрац*, 注册, 註冊, 登録, 가입
@@ -89,14 +70,6 @@ export const OR = terms(`
   或, または, 또는
 `);
 
-export const IF = terms(
-  'if, falls, wenn, sollte*, si, sinon, se, caso, als, jeśli, если, 如果, 如非, 場合',
-);
-
-export const NOT = terms(`
-  not, *n't, nicht, pas, sinon, no, non, não, niet, nie, не, 非, 不, ない
-`);
-
 export const MAILBOX = terms(`
   e mail*, mail, address, adres*, correo, dirección, endereço, indirizzo, e post*, почт*, адрес*, 邮箱
   郵件, 信箱, メール, 이메일
@@ -105,7 +78,7 @@ export const MAILBOX = terms(`
 const MEMBERSHIP = terms(`
   account*, identit*, device, your access, my access, recover access, subscri*, newsletter, *konto
   zugang, compte, votre accès, mon accès, abonn*, cuenta, tu acceso, mi acceso, recuperar acceso
-  suscri*, conta, hesab*, akun, аккаунт*, 账, 帳, アカウント, 계정
+  suscri*, conta, hesab*, akun, аккаунт*, подписк*, 账, 帳, アカウント, 계정
 `);
 
 export const ACCOUNT = pattern`${MAILBOX}|${MEMBERSHIP}`;
@@ -127,34 +100,6 @@ export const NEUTRAL = terms(`
   is me, join, hier, weiter, los, ici, lien, continuer, commencer, c'est moi, c'est parti, aquí
   enlace, continuar, empezar, comenzar, soy yo, qui, continua, tutaj, zde, här, her, buraya, sini
   đây, здесь, сюда, ссылк*, продолжить, тут, 这里, 這裡, 此处, 链接, こちら, リンク, 여기, هنا
-`);
-
-/** Links that serve something else, whichever words they share. */
-export const OTHER_TOPIC = terms(`
-  questions, fragen, dudas, preguntas, viewing, display*, dargestellt, angezeigt, affiche*
-  visualiz*, with us, in touch, privacy, terms, legal, policy, help, support, faq, contact
-  preferences, settings, manage, blog, the reply, comment*, thread, topic, how to, why, tips, guide
-  docs, read more, learn, how it works, browser version, view online, activity, app store
-  google play, download, track your, datenschutz*, impressum, agb, hilfe, kontakt, einstellungen
-  mehr erfahren, confidentialité, cgu, conditions, mentions, aide, paramètres, en savoir plus
-  privacidad*, términos, termos, condiciones, ayuda, soporte, preferencias, más información, ajuda
-  aiuto, pomoc, помощь, 隐私, 帮助, ヘルプ, 規約, 도움말
-`);
-
-const PLACE = terms('the app, our app, in browser, your browser, im browser');
-
-export const ASIDE = pattern`${OTHER_TOPIC}|${PLACE}`;
-
-export const REFUSE = terms(`
-  unsub*, opt out, not me, not you, *n't you, *n't me, didn't request, did not request, didn't make
-  did not make, didn't do, did not do, didn't change, did not change, *n't recogni*, not recogni*
-  secure your, secure my, deny, decline, reject, revoke, disavow, cancel*, report, block, lock
-  delete, deactivate, to stop, no longer wish, no longer want, nicht mehr erhalten, plus recevoir
-  dejar de recibir, abmeld*, abbestell*, austragen, nicht du, warst du nicht, waren sie nicht
-  du das nicht, sie das nicht, nicht sie, ich nicht, ablehnen, sperren, désinscri*, désabonn*
-  pas vous, pas moi, pas à l'origine, refuser, annuler, signaler, de baja, no fuiste, no has sido
-  no fui, no he sido, rechazar, descadastr*, não foi você, disiscri*, annulla, non sei stato
-  afmeld*, uitschrijv*, wypisz, отпис*, не вы, 退订, 取消, 配信停止, 解除, 수신 거부
 `);
 
 /** Parts of an address that tell what it does. */

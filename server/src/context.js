@@ -38,7 +38,7 @@ export const openContext = async (services, own) => {
     background,
     openPool,
     certificates: own(createCertificates(services.settings, log)),
-    workers: own(openMailWorkers(services.settings, log)),
+    workers: own(openMailWorkers({...services, log, metrics})),
     inboxes: own(await openInboxWatch({url, log, metrics})),
   };
 };

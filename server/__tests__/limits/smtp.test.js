@@ -3,6 +3,7 @@ import {once} from 'node:events';
 import {test} from 'node:test';
 import {MAX_MAIL_BYTES} from '@dewpost/rules';
 import {MAX_MIME_DEPTH, MAX_MIME_PARTS} from '../../src/mail/limits.js';
+import {MAX_LINE_BYTES} from '../../src/smtp/lines.js';
 import {MAX_COMMAND_BYTES, MAX_RECIPIENTS} from '../../src/smtp/listener.js';
 import {MIB} from '../../src/units.js';
 import {mailOfSize} from '../support/compose.js';
@@ -66,14 +67,24 @@ test('when large mail fills the buffers, more of it is deferred and small mail p
   assert.equal((await server.send(address.email, large)).code, 250);
 });
 
-test('a long command ends the session, and a long line of mail does not', async () => {
+test('a long command ends the session', async () => {
   const {say} = await server.connectSmtp();
   assert.match(
     (await say('x'.repeat(MAX_COMMAND_BYTES + 1))).text,
     /^421 .*too long/,
   );
-  const body = 'word '.repeat(50_000);
-  assert.equal((await server.send(address.email, plainMail({body}))).code, 250);
+});
+
+test('a line of 2 MiB is accepted, and one byte more is refused with the cause', async () => {
+  const sendLine = bytes => {
+    const line = 'x'.repeat(bytes - '\r\n'.length);
+    return server.send(address.email, plainMail({body: `${line}\r\nBye`}));
+  };
+  assert.equal((await sendLine(MAX_LINE_BYTES)).code, 250);
+  assert.match(
+    (await sendLine(MAX_LINE_BYTES + 1)).text,
+    /^554 .*line longer than 2 MiB/,
+  );
 });
 
 test('a mail reaches 100 inboxes, unless its copies come to over 200 MiB', async () => {

@@ -14,7 +14,9 @@ export const createByteBudget = ({BUFFER_MIB}) => {
     return {
       growTo: bytes => {
         const share = bytes > LARGE_MAIL_BYTES ? LARGE_SHARE : 1;
-        const fits = total - held + bytes <= BUFFER_MIB * MIB * share;
+        const others = total - held;
+        // What is alone always fits, or a large rendering could never be read.
+        const fits = others === 0 || others + bytes <= BUFFER_MIB * MIB * share;
         if (fits) {
           total += bytes - held;
           held = bytes;

@@ -35,10 +35,25 @@ const renderOnce = async (context, message) => {
   ).body;
 };
 
-/** The whole message as JSON, joined from two objects without parsing either. */
-export const openMessage = async (context, message) => {
-  const body = message.body ?? (await renderOnce(context, message));
-  return `${message.head.slice(0, -1)},${body.slice(1)}`;
+/** A function to a whole message as JSON, joined from two objects without parsing either. */
+export const createOpener = context => {
+  // Shared, so that retries of one slow mail cannot take every thread.
+  const underWay = new Map();
+  const render = message => {
+    const {id} = message;
+    if (!underWay.has(id)) {
+      underWay.set(
+        id,
+        renderOnce(context, message).finally(() => underWay.delete(id)),
+      );
+    }
+    return underWay.get(id);
+  };
+
+  return async message => {
+    const body = message.body ?? (await render(message));
+    return `${message.head.slice(0, -1)},${body.slice(1)}`;
+  };
 };
 
 export const readAttachment = async (context, message, attachmentId) => {

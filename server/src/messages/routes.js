@@ -1,5 +1,5 @@
 import {credentialOf} from '../addresses/authenticate.js';
-import {openMessage, readAttachment, readSource} from './content.js';
+import {createOpener, readAttachment, readSource} from './content.js';
 import {deleteMessage, markMessage} from './edit.js';
 import {findMessage, findWithContent, findWithParts} from './find.js';
 import {listMessages} from './list.js';
@@ -10,6 +10,7 @@ const MESSAGE = '/v1/messages/:id';
 
 export const messageRoutes = (app, context) => {
   const reserve = createReplyBudget(context);
+  const open = createOpener(context);
 
   app.get('/v1/messages', {schema: schemas.list}, async (request, reply) => {
     const {after, wait = 0} = request.query;
@@ -25,7 +26,7 @@ export const messageRoutes = (app, context) => {
     const message = await findWithContent(context, request);
     reserve(reply, message.body?.length ?? message.size);
     reply.type(JSON_TYPE);
-    return openMessage(context, message);
+    return open(message);
   });
 
   app.patch(MESSAGE, {schema: schemas.mark}, async (request, reply) => {

@@ -7,6 +7,7 @@ import {
   listOf,
   nothing,
   nullable,
+  oneOf,
   string,
   time,
   uuid,
@@ -52,6 +53,7 @@ export const open = {
       text: nullable(string),
       html: nullable(string),
       link: nullable(string),
+      link_purpose: nullable(oneOf(['confirm', 'sign_in', 'reset'])),
       unreadable: boolean,
       headers: listOf(answer({name: string, value: string})),
       attachments: listOf(

@@ -51,6 +51,8 @@ export const SETTINGS = {
   // Any less and the largest mail would never fit.
   BUFFER_MIB: optional(kind.atLeast(16), 256),
   PARSE_SECONDS: optional(kind.seconds, 20),
+  // Any less and the largest mail could not even be shown as its source.
+  PARSE_MIB: optional(kind.atLeast(192), 512),
   HTTP_CONNECTIONS: optional(kind.count, 50000),
   HTTP_CLIENT_CONNECTIONS: optional(kind.count, 2500),
   HTTP_REQUEST_SECONDS: optional(kind.seconds, 20),

@@ -1,7 +1,9 @@
 import {storeOperatorMail} from '../feedback/operatorMail.js';
 import {createDelivery} from '../messages/deliver.js';
 import {MIB} from '../units.js';
+import {hasOverlongLine} from './lines.js';
 import {
+  lineTooLong,
   operatorFull,
   tooComplex,
   tooManyCopies,
@@ -26,6 +28,9 @@ export const createAcceptor = context => {
     const inboxes = inboxesOf(recipients);
     if (raw.length * inboxes.length > MAX_COPIED_BYTES) {
       throw tooManyCopies();
+    }
+    if (hasOverlongLine(raw)) {
+      throw lineTooLong();
     }
     const {summary, refusal} = await context.workers.inspect(raw);
     if (refusal) {

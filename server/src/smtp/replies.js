@@ -1,4 +1,6 @@
 import {MAX_MAIL_MEGABYTES} from '@dewpost/rules';
+import {MIB} from '../units.js';
+import {MAX_LINE_BYTES} from './lines.js';
 
 export class SmtpRefusal extends Error {
   constructor(responseCode, message) {
@@ -35,6 +37,10 @@ export const tooLarge = refusal(
 export const tooManyCopies = refusal(
   552,
   'Mail is too large for this many recipients',
+);
+export const lineTooLong = refusal(
+  554,
+  `Mail has a line longer than ${MAX_LINE_BYTES / MIB} MiB`,
 );
 export const tooComplex = cause => new SmtpRefusal(554, cause);
 

@@ -1,46 +1,55 @@
-import {availableParallelism} from 'node:os';
-import {Piscina} from 'piscina';
 import {LARGE_MAIL_BYTES} from '../limits/byteBudget.js';
-import {KIB, MINUTE, SECOND} from '../units.js';
+import {KIB} from '../units.js';
 import {inspect} from './inspect.js';
+import {openThreads} from './threads.js';
 import {toBuffer} from './toBuffer.js';
+import {summariseHeaders} from './unreadable.js';
 
 // Up to here a summary is too short to be worth the trip to a worker.
 const INLINE_BYTES = 8 * KIB;
 
-/** Parses mail off the event loop. A task past its time is ended with its thread. */
-export const openMailWorkers = ({PARSE_SECONDS}, log) => {
-  const openPool = minThreads =>
-    new Piscina({
-      filename: new URL('./tasks.js', import.meta.url).href,
-      minThreads,
-      maxThreads: availableParallelism() > 4 ? 4 : 2,
-      idleTimeout: MINUTE,
-      resourceLimits: {maxOldGenerationSizeMb: 512},
-    }).on('error', err => log.error({err}, 'mail worker failed'));
+/** Parses mail off the event loop. */
+export const openMailWorkers = context => {
+  const {log, metrics} = context;
   // Apart, so that no amount of large mail keeps an ordinary one from a thread.
-  const ordinary = openPool(1);
-  const large = openPool(0);
+  const ordinary = openThreads(context, 1);
+  const large = openThreads(context, 0);
+  const threadsFor = raw => (raw.length > LARGE_MAIL_BYTES ? large : ordinary);
+  let closed = false;
 
-  const run = async (name, task) => {
-    const pool = task.raw.length > LARGE_MAIL_BYTES ? large : ordinary;
-    const limit = new AbortController();
-    const timer = setTimeout(() => limit.abort(), PARSE_SECONDS * SECOND);
-    try {
-      return await pool.run(task, {name, signal: limit.signal});
-    } finally {
-      clearTimeout(timer);
+  // A mail that defeats the parser would do so at every retry.
+  const settleFor = (task, plainly) => err => {
+    if (closed) {
+      throw err;
     }
+    metrics.failures.inc({task});
+    log.error({err, task}, 'mail not parsed');
+    return plainly();
   };
 
   return {
     inspect: raw =>
-      raw.length <= INLINE_BYTES ? inspect(raw) : run('inspectMail', {raw}),
-    render: raw => run('renderMail', {raw}),
+      (raw.length <= INLINE_BYTES
+        ? inspect(raw)
+        : threadsFor(raw).run('inspectMail', {raw})
+      ).catch(
+        settleFor('summary', async () => ({
+          summary: await summariseHeaders(raw),
+        })),
+      ),
+    render: raw => {
+      const {run, runUntimed} = threadsFor(raw);
+      return run('renderMail', {raw}).catch(
+        settleFor('rendering', () => runUntimed('renderSource', {raw})),
+      );
+    },
     extract: async (raw, part) => {
-      const file = await run('extractPart', {raw, part});
+      const file = await threadsFor(raw).run('extractPart', {raw, part});
       return file && {...file, content: toBuffer(file.content)};
     },
-    close: () => Promise.all([ordinary.destroy(), large.destroy()]),
+    close: () => {
+      closed = true;
+      return Promise.all([ordinary.close(), large.close()]);
+    },
   };
 };

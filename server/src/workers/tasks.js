@@ -3,6 +3,7 @@ import {extractAttachment} from '../mail/attachment.js';
 import {render} from '../mail/render.js';
 import {inspect} from './inspect.js';
 import {toBuffer} from './toBuffer.js';
+import {renderAsSource} from './unreadable.js';
 
 export const inspectMail = ({raw}) => inspect(toBuffer(raw));
 
@@ -10,8 +11,7 @@ export const extractPart = ({raw, part}) =>
   extractAttachment(toBuffer(raw), part);
 
 /** The API's fields as JSON that is ready to send, and the part behind each id. */
-export const renderMail = async ({raw}) => {
-  const {attachments: files, ...content} = await render(toBuffer(raw));
+const toRendering = ({attachments: files, ...content}) => {
   const parts = {};
   const attachments = files.map(({part, filename, contentType, size}) => {
     const id = randomUUID();
@@ -20,3 +20,8 @@ export const renderMail = async ({raw}) => {
   });
   return {body: JSON.stringify({...content, attachments}), parts};
 };
+
+export const renderMail = ({raw}) => render(toBuffer(raw)).then(toRendering);
+
+export const renderSource = ({raw}) =>
+  renderAsSource(toBuffer(raw)).then(toRendering);

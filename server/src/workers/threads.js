@@ -1,0 +1,39 @@
+import {availableParallelism} from 'node:os';
+import pLimit from 'p-limit';
+import {Piscina} from 'piscina';
+import {MINUTE, SECOND} from '../units.js';
+
+class ParsingTimeout extends Error {}
+
+/** A pool for the functions of tasks.js. A task past a limit is ended with its thread. */
+export const openThreads = ({settings, log}, minThreads) => {
+  const maxThreads = availableParallelism() > 4 ? 4 : 2;
+  const pool = new Piscina({
+    filename: new URL('./tasks.js', import.meta.url).href,
+    minThreads,
+    maxThreads,
+    idleTimeout: MINUTE,
+    resourceLimits: {maxOldGenerationSizeMb: settings.PARSE_MIB},
+  }).on('error', err => log.error({err}, 'mail worker failed'));
+  // Tasks queue here and not in the pool, so that their time starts with their turn.
+  const inTurn = pLimit(maxThreads);
+
+  const runTimed = async (name, task) => {
+    const limit = new AbortController();
+    const timer = setTimeout(
+      () => limit.abort(new ParsingTimeout()),
+      settings.PARSE_SECONDS * SECOND,
+    );
+    try {
+      return await pool.run(task, {name, signal: limit.signal});
+    } finally {
+      clearTimeout(timer);
+    }
+  };
+
+  return {
+    run: (name, task) => inTurn(runTimed, name, task),
+    runUntimed: (name, task) => inTurn(() => pool.run(task, {name})),
+    close: () => pool.destroy(),
+  };
+};

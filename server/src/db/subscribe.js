@@ -45,8 +45,12 @@ export const subscribe = async ({url, channel, onPayload, onResume, log}) => {
     schedule(beat, HEARTBEAT);
   };
 
+  const resume = () => {
+    log.warn({channel}, 'live updates resumed');
+    onResume();
+  };
   const reconnect = () =>
-    connect().then(onResume, () => schedule(reconnect, RETRY_DELAY));
+    connect().then(resume, () => schedule(reconnect, RETRY_DELAY));
 
   await connect();
   return {

@@ -3,10 +3,12 @@ import {expiryCutoff} from '../addresses/state.js';
 import {lockDevices} from '../devices/lock.js';
 import {DAY, later} from '../units.js';
 
-/** SQL for the subscriptions `s` that make device `d` Premium. */
-export const RUNNING = `
+const SEATED = `
   from seats join subscriptions s on s.id = seats.subscription_id
-  where seats.device_id = d.id and not s.lapsed`;
+  where seats.device_id = d.id`;
+
+/** SQL for the subscriptions `s` that make device `d` Premium. */
+export const RUNNING = `${SEATED} and not s.lapsed`;
 
 const seatedOn = async (tx, id) => {
   const seats = await tx.rows(
@@ -16,13 +18,15 @@ const seatedOn = async (tx, id) => {
   return seats.map(seat => seat.device_id);
 };
 
-/** Ends Premium as of `lapsedAt`, except where another subscription runs. */
-export const withdrawPremium = async (tx, deviceIds, lapsedAt) => {
+/** Ends Premium where no subscription runs, as of the latest lapse or `unseatedAt`. */
+export const withdrawPremium = async (tx, deviceIds, unseatedAt) => {
   await lockDevices(tx, deviceIds);
   await tx.rows(
-    `update devices d set premium_until = $2
+    `update devices d set premium_until = greatest($2, (
+       select max(greatest(s.expires_at, s.outage_at)) ${SEATED}
+     ))
      where id = any($1) and is_premium and not exists (select ${RUNNING})`,
-    [deviceIds, lapsedAt],
+    [deviceIds, unseatedAt],
   );
 };
 
@@ -60,14 +64,14 @@ export const saveSubscription = (tx, receipt, verdict) =>
  */
 export const lapseSubscription = ({db, clock}, id, endedAt) =>
   db.transaction(async tx => {
-    const lapse = await tx.row(
+    const lapsed = await tx.row(
       `update subscriptions set lapsed = true, expires_at = $2,
          check_at = case when $2 > $3::timestamptz then $4::timestamptz end
        where id = $1 and expires_at <= $2
-       returning greatest(expires_at, outage_at) as at`,
+       returning true`,
       [id, endedAt, expiryCutoff(clock), later(clock.now(), DAY)],
     );
-    if (lapse) {
-      await withdrawPremium(tx, await seatedOn(tx, id), lapse.at);
+    if (lapsed) {
+      await withdrawPremium(tx, await seatedOn(tx, id));
     }
   });

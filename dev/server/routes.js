@@ -1,5 +1,4 @@
 import {PLANS} from '@dewpost/rules';
-import {notFound} from '../../server/src/http/errors.js';
 import {
   answer,
   boolean,

@@ -147,3 +147,23 @@ test('a domain goes with its addresses, after a lapse too, unless they are the l
   assert.deepEqual(await shared.domains(), []);
   assert.deepEqual(await server.replyCodes(only, shared), [550, 250]);
 });
+
+test('a suspended domain that has all five addresses goes once one has made room for a shared one', async () => {
+  const {owner, name, path, publish} = await verifiedDomain(server);
+  const first = await owner.change({domain: name});
+  const [spare] = await Promise.all(
+    Array.from({length: 4}, () => first.add({domain: name})),
+  );
+  await publish({txt: []});
+  for (let day = 0; day < 3; day += 1) {
+    await server.advance(1);
+  }
+  assert.deepEqual(await server.replyCodes(first), [450]);
+  await assertRefused(first.delete(path), 409, 'last_address');
+  await assertRefused(first.post('/v1/addresses'), 409, 'limit_reached');
+
+  await bodyOf(first.delete(`/v1/addresses/${spare.address_id}`), 204);
+  const shared = await first.add();
+  await bodyOf(shared.delete(path), 204);
+  assert.deepEqual(await server.replyCodes(first, shared), [550, 250]);
+});

@@ -68,6 +68,54 @@ test('an empty body counts as an empty object', async () => {
   await bodyOf(api.post('/v1/addresses', null, {body: '', headers}), 201);
 });
 
+test('a body is JSON whatever type it declares', async () => {
+  for (const type of [
+    'json',
+    'text/plain',
+    'application/x-www-form-urlencoded',
+  ]) {
+    const headers = {'content-type': type};
+    const call = api.post('/v1/addresses', {domain: 'dewbox.test'}, {headers});
+    assert.match((await bodyOf(call, 201)).email, /@dewbox\.test$/);
+  }
+});
+
+test('null counts as left out, and a platform is folded', async () => {
+  const {address_id: id} = await server.createAddress({
+    local_part: null,
+    domain: null,
+    locale: null,
+    platform: ' iOS ',
+  });
+  assert.deepEqual(
+    await server.sql(
+      'select platform from devices d join addresses a on a.device_id = d.id where a.id = $1',
+      [id],
+    ),
+    [{platform: 'ios'}],
+  );
+  const {message} = await bodyOf(
+    api.post('/v1/addresses', {platform: 'palm'}),
+    400,
+  );
+  assert.match(message, /ios or android/);
+});
+
+test('a missing credential is named before a bad body or id', async () => {
+  for (const call of [
+    api.post('/v1/feedback'),
+    api.get('/v1/messages/1'),
+    api.get('/v1/messages?after=x'),
+  ]) {
+    await assertRefused(call, 401, 'address_unavailable');
+  }
+});
+
+test('an id of any length is merely not found', async () => {
+  const {get} = await server.createAddress();
+  await assertRefused(get(`/v1/messages/${'a'.repeat(300)}`), 404, 'not_found');
+});
+
 test('there is no call that sends mail, and unknown paths answer in our format', async () => {
   const address = await server.createAddress();
   await assertRefused(

@@ -7,6 +7,12 @@ import {expiryCutoff, LIVE_ADDRESSES} from './state.js';
 
 const BEARER = new RegExp(`^bearer +(${UUID})\\.(\\S+)$`, 'i');
 
+/** True for a call without a well-formed credential, to a route that needs one. */
+export const lacksCredential = ({headers, routeOptions: {url, schema}}) =>
+  url.startsWith('/v1/') &&
+  !schema.security &&
+  !BEARER.test(headers.authorization);
+
 export const credentialOf = ({headers}) => {
   const [, id, secret] = BEARER.exec(headers.authorization) ?? [];
   if (!id) {

@@ -1,4 +1,4 @@
-import {locale} from '../devices/schemas.js';
+import {locale, platform} from '../devices/schemas.js';
 import {
   answer,
   boolean,
@@ -14,7 +14,7 @@ import {
   uuid,
 } from '../http/schemas.js';
 
-const name = {local_part: string, domain: string};
+const name = {local_part: nullable(string), domain: nullable(string)};
 
 const issuing = {
   headers: fields({
@@ -33,7 +33,7 @@ export const create = {
   ...issuing,
   summary: "Make an address, on a new device or on the caller's",
   security: [{}, {address: []}],
-  body: fields({...name, platform: oneOf(['ios', 'android']), locale}),
+  body: fields({...name, platform, locale}),
 };
 
 export const change = {

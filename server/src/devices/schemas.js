@@ -1,6 +1,8 @@
-import {fields, nothing, nullable, storable} from '../http/schemas.js';
+import {fields, nothing, nullable, storable, string} from '../http/schemas.js';
 
-export const locale = storable(64);
+export const locale = nullable(storable(64));
+
+export const platform = nullable({...string, description: 'ios or android'});
 
 export const update = {
   summary: "Set the device's push token or locale",

@@ -1,11 +1,22 @@
 import {deleteAddresses} from '../addresses/remove.js';
+import {invalidRequest} from '../http/errors.js';
 import {withDevice} from './lock.js';
+
+const PLATFORMS = ['ios', 'android'];
+
+const checkedPlatform = typed => {
+  const platform = typed?.trim().toLowerCase();
+  if (platform !== undefined && !PLATFORMS.includes(platform)) {
+    throw invalidRequest(`The platform must be ${PLATFORMS.join(' or ')}`);
+  }
+  return platform;
+};
 
 export const insertDevice = (tx, clock, {platform, locale}) =>
   tx.row(
     `insert into devices (created_at, platform, locale) values ($1, $2, $3)
      returning id, is_premium`,
-    [clock.now(), platform, locale],
+    [clock.now(), checkedPlatform(platform), locale],
   );
 
 export const forgetPushToken = (db, token) =>

@@ -12,6 +12,11 @@ export const readBodiesAsJson = app => {
       done(error && invalidRequest('The body is not valid JSON'), body),
     ),
   );
+  // Fastify would refuse a malformed type before any parser saw the body.
+  app.addHook('onRequest', ({headers}, reply, done) => {
+    headers['content-type'] &&= 'application/json';
+    done();
+  });
   app.addHook('preValidation', (request, reply, done) => {
     request.body ??= {};
     done();

@@ -1,11 +1,18 @@
 import {ErrorCode} from '@dewpost/rules';
-import {ApiError, notFound, unavailable} from './errors.js';
+import {lacksCredential} from '../addresses/authenticate.js';
+import {addressUnavailable, ApiError, notFound, unavailable} from './errors.js';
 
-const toApiError = error => {
+const toApiError = (error, request) => {
   if (error instanceof ApiError) {
     return error;
   }
-  if (error.validationContext === 'params') {
+  if (error.validation && lacksCredential(request)) {
+    return addressUnavailable();
+  }
+  if (
+    error.validationContext === 'params' ||
+    error.code === 'FST_ERR_MAX_PARAM_LENGTH'
+  ) {
     return notFound();
   }
   if (error.statusCode >= 400 && error.statusCode < 500) {
@@ -16,7 +23,10 @@ const toApiError = error => {
 };
 
 export const answerError = (error, request, reply) => {
-  const {status, code, message, reason, retryAfter, cause} = toApiError(error);
+  const {status, code, message, reason, retryAfter, cause} = toApiError(
+    error,
+    request,
+  );
   if (cause) {
     request.log.error({err: cause, req: request, code}, 'call failed');
   }

@@ -7,6 +7,7 @@ import {createTestDatabase} from '../support/database.js';
 import {scratchFolder} from '../support/folder.js';
 import {
   PRODUCTION_ENTRY,
+  PUBLISHER_MODULE,
   runEntry,
   startProduction,
 } from '../support/process.js';
@@ -15,13 +16,6 @@ import {until} from '../support/until.js';
 
 const {url: DATABASE_URL, drop} = await createTestDatabase();
 after(drop);
-
-const PUBLISHER_MODULE = `
-  export const verify = async receipt =>
-    ({subscriptionId: receipt, plan: 'month', expiresAt: new Date(Date.now() + 1e9), renews: true});
-  export const send = async (token, {subject}) => {
-    throw new Error('Cannot push ' + subject + ' to ' + token);
-  };`;
 
 test('it reads .env, names each bad setting and exits', async t => {
   const cwd = await scratchFolder(t);
@@ -117,12 +111,10 @@ test('a server with the least settings', async t => {
 });
 
 test("it uses the publisher's modules, and logs JSON with nothing private in it", async t => {
-  const module = join(await scratchFolder(t), 'publisher.mjs');
-  await writeFile(module, PUBLISHER_MODULE);
   const server = await startProduction(t, {
     DATABASE_URL,
-    RECEIPT_VERIFIER: module,
-    PUSH_SENDER: module,
+    RECEIPT_VERIFIER: PUBLISHER_MODULE,
+    PUSH_SENDER: PUBLISHER_MODULE,
     LOG_LEVEL: 'trace',
   });
 
@@ -150,11 +142,7 @@ test("it uses the publisher's modules, and logs JSON with nothing private in it"
   server.child.kill('SIGTERM');
   await server.exitCode;
 
-  const lines = server
-    .output()
-    .trim()
-    .split('\n')
-    .map(line => JSON.parse(line));
+  const lines = server.logs();
   assert.ok(lines.some(({task}) => task === 'push'));
   assert.ok(
     lines.some(({err}) => err?.constraint === 'messages_subject_check'),

@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {withClient} from '../../src/db/connect.js';
 import {bodyOf} from '../support/api.js';
+import {whileLocked} from '../support/locks.js';
 import {testServer} from '../support/server.js';
 import {plainMail} from '../support/smtp.js';
-import {until} from '../support/until.js';
 
 const server = await testServer();
 
@@ -106,20 +105,17 @@ test('mail with no headers, no body, NUL or half a surrogate pair is delivered',
 test('250 waits for the commit', async () => {
   const address = await server.createAddress();
   let answered = false;
-  await withClient(server.settings.DATABASE_URL, async blocker => {
-    await blocker.query('begin; lock table message_sources');
-    const sending = server.send(address.email).finally(() => (answered = true));
-    await until(async () => {
-      const waiting = await server.sql(
-        `select from pg_stat_activity
-         where datname = current_database() and wait_event_type = 'Lock'`,
-      );
-      return waiting.length > 0;
-    });
-    assert.equal(answered, false);
-    await blocker.query('commit');
-    assert.equal((await sending).code, 250);
-  });
+  let sending;
+  await whileLocked(
+    server.settings.DATABASE_URL,
+    'lock message_sources',
+    async blocked => {
+      sending = server.send(address.email).finally(() => (answered = true));
+      await blocked(1);
+      assert.equal(answered, false);
+    },
+  );
+  assert.equal((await sending).code, 250);
   assert.equal((await address.messages()).length, 1);
 });
 

@@ -1,12 +1,15 @@
 import assert from 'node:assert/strict';
 import {withClient} from '../../src/db/connect.js';
-import {createAddress, createApi} from './api.js';
+import {asAddress, createAddress, createApi} from './api.js';
 import {connectSmtp, sendMail} from './smtp.js';
 
 /** Ways to talk to a running server and its database. */
 export const clientsOf = ({httpUrl, smtpPort, metricsUrl}, databaseUrl) => ({
   api: createApi(httpUrl),
   createAddress: wish => createAddress(httpUrl, wish),
+  /** Calls this server as an address that any server issued. */
+  as: ({address_id, secret, email}) =>
+    asAddress(httpUrl, {address_id, secret, email}),
   connectSmtp: () => connectSmtp(smtpPort),
   send: (to, raw) => sendMail(smtpPort, to, raw),
 

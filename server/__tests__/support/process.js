@@ -8,6 +8,9 @@ import {TEST_ENV} from './server.js';
 import {until} from './until.js';
 
 export const PRODUCTION_ENTRY = 'server/src/main.js';
+export const PUBLISHER_MODULE = fileURLToPath(
+  new URL('./publisher.js', import.meta.url),
+);
 
 /** Runs an entry point as a process, which is killed when test `t` ends. */
 export const runEntry = (t, entry, env, options) => {
@@ -24,6 +27,12 @@ export const runEntry = (t, entry, env, options) => {
   return {
     child,
     output: () => output,
+    /** Each log line that is complete so far. */
+    logs: () =>
+      output
+        .split('\n')
+        .slice(0, -1)
+        .map(line => JSON.parse(line)),
     exitCode: once(child, 'close').then(([code]) => code),
     /** The match, once the process has printed it. */
     printed: pattern =>

@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 import {POLL_IN_TROUBLE_MS, POLL_MS} from '../Config';
-import {cachedInbox, checkInboxes, watchInbox} from '../services/Inbox';
+import {cachedInbox, checkInboxes} from '../services/Inbox';
+import {watchInbox} from '../services/InboxWatch';
 import {
   activeAddress,
   livingAddresses,

@@ -1,11 +1,8 @@
-import {CALL_TIMEOUT_MS, RETRY_MS, WAIT_SECONDS} from '../Config';
-import {livingAddress} from '../stores/AddressStore';
-import {useConnection} from '../stores/ConnectionStore';
+import {livingAddress, livingAddresses} from '../stores/AddressStore';
 import {useInboxView} from '../stores/InboxViewStore';
 import {announceArrivals} from './Arrivals';
 import {callAs} from './Calls';
-import {keys, queryClient} from './Queries';
-import {pause} from './Timing';
+import {invalidate, keys, queryClient} from './Queries';
 
 export const cachedInbox = addressId =>
   queryClient.getQueryData(keys.inbox(addressId));
@@ -55,6 +52,10 @@ export const checkInbox = async (address, call) => {
   }
   if (livingAddress(address_id)) {
     queryClient.setQueryData(keys.inbox(address_id), fresh);
+    // The address's chip shows the overview's count once the user switches away.
+    if (cached?.revision < fresh.revision && livingAddresses().length > 1) {
+      invalidate(keys.overview);
+    }
     await announceArrivals(address, arrivalsIn(fresh, cached), {
       firstCheck: !cached,
     });
@@ -65,36 +66,3 @@ export const checkInbox = async (address, call) => {
 /** A failure shows as the connection's banner, and holds up no other inbox. */
 export const checkInboxes = addresses =>
   Promise.allSettled(addresses.map(address => checkInbox(address)));
-
-const waitingCall = after => ({
-  params: {after, wait: WAIT_SECONDS},
-  timeout: WAIT_SECONDS * 1000 + CALL_TIMEOUT_MS,
-  // A proxy may cut it on a good connection; the plain call after it decides.
-  quiet: true,
-});
-
-/** Holds a waiting call open on the inbox until the signal aborts. */
-export const watchInbox = async (address, signal) => {
-  let misses = 0;
-  let failed = false;
-  while (!signal.aborted) {
-    const known = cachedInbox(address.address_id);
-    const waits = known && !failed && !useConnection.getState().trouble;
-    const startedAt = Date.now();
-    const inbox = await checkInbox(address, {
-      signal,
-      ...(waits && waitingCall(known.revision)),
-    }).catch(() => null);
-    failed = !inbox;
-    // A stopping server answers early with no news, which must not spin.
-    const cutShort =
-      waits && inbox === known && Date.now() - startedAt < RETRY_MS.longest;
-    if (failed || cutShort) {
-      const longest = Math.min(RETRY_MS.first * 2 ** misses, RETRY_MS.longest);
-      misses += 1;
-      await pause(longest * (0.5 + Math.random() / 2), signal);
-    } else if (waits) {
-      misses = 0;
-    }
-  }
-};

@@ -13,16 +13,15 @@ const CopyChip = ({text, kind, onCopy, style, ...props}) => {
   const {icon, onPress} = useCopyIcon(() => onCopy(text));
   const [ground, tone] =
     kind === 'mainCode' ? ['accent', 'onAccent'] : ['accentSoft', 'accent'];
-  const backgroundColor = useTheme()[ground];
+  const paint = {backgroundColor: useTheme()[ground]};
+  // On a row, the chip looks smaller than its target.
+  const [outer, inner] =
+    kind === 'code'
+      ? [null, [styles.small, paint]]
+      : [[styles.large, paint], null];
   return (
-    <Tap onPress={onPress} style={[styles.target, style]} {...props}>
-      <View
-        style={[
-          layout.row,
-          styles.chip,
-          kind === 'code' && styles.small,
-          {backgroundColor},
-        ]}>
+    <Tap onPress={onPress} style={[styles.target, outer, style]} {...props}>
+      <View style={[layout.row, layout.center, inner]}>
         <Txt
           font="monoBold"
           tone={tone}
@@ -38,16 +37,13 @@ const CopyChip = ({text, kind, onCopy, style, ...props}) => {
 
 const styles = StyleSheet.create({
   target: {minHeight: SIZE.target, justifyContent: 'center'},
-  chip: {
-    flexGrow: 1,
+  large: {
     minHeight: SIZE.button,
-    justifyContent: 'center',
     paddingHorizontal: SPACE.lg,
     paddingVertical: 6,
     borderRadius: RADIUS.button,
   },
   small: {
-    flexGrow: 0,
     minHeight: 36,
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.tile,

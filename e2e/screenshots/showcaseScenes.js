@@ -10,11 +10,17 @@ import {mail} from './tours/mail.js';
 import {more} from './tours/more.js';
 import {premium} from './tours/premium.js';
 
+const home = async user => {
+  await user.app.getByText('Banner slot').waitFor();
+  await fillInbox(user, await user.address(), 2);
+  await user.app.getByText('Lumen Music').waitFor();
+};
+
 const inbox = async user => {
   await subscribe(user);
   await user.stack.sendSample('link', await user.address());
   await addAddress(user, 'orders', 'dewpost');
-  await mail.scenes.home(user);
+  await fillInbox(user, await user.address());
   await mail.scenes.inbox(user);
   for (const sender of [/Paper/, /Trailhead/]) {
     await user.press(sender);
@@ -25,7 +31,7 @@ const inbox = async user => {
 };
 
 const message = async user => {
-  await mail.scenes.home(user);
+  await home(user);
   await mail.scenes.message(user);
 };
 
@@ -47,7 +53,7 @@ const privateDomain = async user => {
 
 export const STRIPS = {
   'overview.png': [
-    {name: 'Home', theme: 'light', reach: mail.scenes.home},
+    {name: 'Home', theme: 'light', reach: home},
     {name: 'Inbox', theme: 'dark', reach: inbox},
     {name: 'Message', theme: 'ocean', reach: message},
     {name: 'Custom address', theme: 'forest', reach: customAddress},
@@ -66,11 +72,6 @@ export const STRIPS = {
 };
 
 export const PREVIEW = {
-  phone: {withPanel: true, viewport: {width: 1440, height: 900}},
-  scenes: {
-    preview: async user => {
-      await fillInbox(user, await user.address());
-      await user.app.getByText('Lumen Music').waitFor();
-    },
-  },
+  phone: {withPanel: true, viewport: {width: 1360, height: 1080}},
+  scenes: {home},
 };

@@ -7,9 +7,9 @@ export const LONGEST_NAME = 'thirty.characters.in.this.name';
 const POST = {newsletter: '3 days', pdf: '1 day', link: '4 minutes', code: '0'};
 
 /** Ages the mail in the database, since the server's clock is every tour's. */
-export const fillInbox = async (user, to) => {
+export const fillInbox = async (user, to, count = Infinity) => {
   await user.set({connected: false});
-  for (const [sample, pause] of Object.entries(POST)) {
+  for (const [sample, pause] of Object.entries(POST).slice(-count)) {
     await user.stack.sendSample(sample, to);
     await withClient(user.stack.server.settings.DATABASE_URL, client =>
       client.query(

@@ -22,8 +22,9 @@ export const addresses = {
       await user.see('status.loadFailed');
     },
     'custom-empty': async user => {
+      await user.back();
       await user.mend();
-      await user.press('action.retry');
+      await user.press('custom.title');
       await user.find('radio', /mistmail/).waitFor();
     },
     'custom-invalid': async user => {

@@ -17,6 +17,7 @@ const touch = async (user, sender) => {
 export const mail = {
   scenes: {
     home: async user => {
+      await user.see(/^Banner slot/);
       await fillInbox(user, await user.address());
       await user.see(/^Lumen/);
     },

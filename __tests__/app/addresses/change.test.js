@@ -82,6 +82,13 @@ test('Change replaces the address that its dialog named, and no other', async ()
   expect(await emailsOnServer(storedAddresses()[0])).toEqual(storedEmails());
 });
 
+test('a Copy that fails says so', async () => {
+  await startFree();
+  phone.services.clipboard.copy.mockRejectedValue(new Error('Refused'));
+  await tap('Copy');
+  expect(shown()).toContain('Could not copy');
+});
+
 test('the address shows as a QR code on request', async () => {
   const {email} = await startFree();
   await tap('Show QR code');

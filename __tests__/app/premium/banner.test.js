@@ -12,6 +12,12 @@ test('a free user has the banner on Home and Inbox', async () => {
   expect(shown()).not.toContain('Advertisement');
 });
 
+test('so has one whose receipt the server refuses', async () => {
+  phone.receipt = 'forged';
+  await startFree();
+  expect(shown()).toContain('Advertisement');
+});
+
 test('it never flashes for a subscriber: new, reinstalled or offline', async () => {
   await startPremium();
   phone.disk.clear();

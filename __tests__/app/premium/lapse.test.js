@@ -21,8 +21,10 @@ test('a lapse leaves a later address to read and delete, until a renewal', async
   expect(await mailOnServer(later)).toEqual([]);
   expect(shown()).toContain('This address is not receiving');
 
+  await tap('Renew Premium', 'Restore purchases');
+  expect(shown()).toContain('no active subscription');
   await acceptPurchase();
-  await tap('Renew Premium', /^Buy/);
+  await tap(/^Buy/);
   expect(shown()).not.toMatch(/Read-only|Advertisement/);
   await mailTo(later);
   expectRows('Hello');

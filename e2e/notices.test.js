@@ -4,17 +4,10 @@ import {addRandomAddress, seeAddress} from './steps/addresses.js';
 import {becomes} from './steps/becomes.js';
 import {seeMail} from './steps/mail.js';
 import {subscribe} from './steps/premium.js';
-import {phoneStorage} from './steps/storage.js';
+import {phoneStorage, waitForPushToken} from './steps/storage.js';
 import {setUpUsers} from './steps/user.js';
 
 const {api, openApp, sendMail} = await setUpUsers();
-
-/** Waits until the app knows whether the server holds a push token for it. */
-const pushBecomes = (user, registered) =>
-  becomes(async () => {
-    const saved = (await phoneStorage(user))['dewpost.notices'] ?? '{}';
-    return Boolean(JSON.parse(saved).registeredToken);
-  }, registered);
 
 const pushesAbout = async subject =>
   (await api.get('/dev/pushes')).data.pushes
@@ -46,7 +39,7 @@ for (const [source, hasPush] of [
   test(`${source}: a notice opens the closed app on its message`, async t => {
     const user = await openApp(t, {withPanel: true, state: {hasPush}});
     const to = await user.address();
-    await pushBecomes(user, hasPush);
+    await waitForPushToken(user, {isRegistered: hasPush});
     await sendMail({to, subject: 'Delay', text: 'Five minutes late'});
     await seeMail(user, ['Delay']);
 
@@ -77,7 +70,7 @@ test('permission is asked after the first Copy, and the switch ends pushes', asy
   await user.openTab('Home');
   assert.equal((await phoneStorage(user))['phone.permission'], '"unasked"');
   await user.press('Copy');
-  await pushBecomes(user, true);
+  await waitForPushToken(user, {isRegistered: true});
   await sendMail({to, subject: 'Pushed', text: 'Private words'});
   await becomes(
     () => pushesAbout('Pushed'),
@@ -87,7 +80,7 @@ test('permission is asked after the first Copy, and the switch ends pushes', asy
   await user.openTab('More');
   await seeSwitch(user, true);
   await user.toggle('Notifications');
-  await pushBecomes(user, false);
+  await waitForPushToken(user, {isRegistered: false});
   await sendMail({to, subject: 'Quiet'});
   await user.openTab('Inbox');
   await seeMail(user, ['Quiet', 'Pushed']);
@@ -106,5 +99,5 @@ test('a refused permission leaves a hint that leads to the settings, and mail go
   user.page.once('dialog', settings => settings.accept());
   await user.press('Open settings');
   await user.seeNo('Notifications are off');
-  await pushBecomes(user, true);
+  await waitForPushToken(user, {isRegistered: true});
 });

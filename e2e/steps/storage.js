@@ -1,4 +1,5 @@
 import {secretKey} from '../../dev/web/services/secrets.js';
+import {becomes} from './becomes.js';
 
 export const phoneStorage = ({page}) =>
   page.evaluate(() => ({...localStorage}));
@@ -17,3 +18,10 @@ export const inboxCall = async (user, email) => {
     headers: {Authorization: `Bearer ${address_id}.${secret}`},
   };
 };
+
+/** Waits until the app has stored whether the server holds its push token. */
+export const waitForPushToken = (user, {isRegistered}) =>
+  becomes(async () => {
+    const json = (await phoneStorage(user))['dewpost.notices'] ?? '{}';
+    return Boolean(JSON.parse(json).registeredToken);
+  }, isRegistered);

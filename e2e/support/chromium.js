@@ -24,6 +24,9 @@ export const launchChromium = async () =>
     executablePath: findChromium(),
     args: [
       '--disable-background-networking',
+      // Software GPU emulation and the preloaded address bar pages triple the CPU cost of a context.
+      '--disable-gpu',
+      '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup',
       // Nothing that a mail links to or embeds may leave this machine.
       '--no-proxy-server',
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',

@@ -1,4 +1,4 @@
-import {StatusBar} from 'react-native';
+import {Platform, StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useMotionAllowed, usePalette} from '../hooks/useAppearance';
 import {MotionContext, ThemeContext} from '../Theme';
@@ -9,7 +9,12 @@ const Themed = ({children}) => {
   return (
     <ThemeContext value={palette}>
       <MotionContext value={useMotionAllowed()}>
-        <StatusBar barStyle={palette.dark ? 'light-content' : 'dark-content'} />
+        {/* iOS derives the bar style from the color scheme that `usePalette` sets. */}
+        {Platform.OS === 'android' && (
+          <StatusBar
+            barStyle={palette.dark ? 'light-content' : 'dark-content'}
+          />
+        )}
         <GestureHandlerRootView
           style={[layout.fill, {backgroundColor: palette.background}]}>
           {children}

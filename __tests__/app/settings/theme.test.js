@@ -1,4 +1,9 @@
-import {DeviceEventEmitter, NativeModules, StatusBar} from 'react-native';
+import {
+  DeviceEventEmitter,
+  NativeModules,
+  Platform,
+  StatusBar,
+} from 'react-native';
 import {screen} from '@testing-library/react-native/pure';
 import {PALETTES} from '../../../src/Palettes';
 import {startApp} from '../../support/app';
@@ -23,12 +28,12 @@ NativeModules.Appearance = {
 
 const turnPhone = colorScheme => settle(() => report(colorScheme));
 
-const expectPalette = ({text, dark}) => {
+const expectPalette = ({text}) =>
   expect(screen.getAllByRole('heading')[0]).toHaveStyle({color: text});
-  expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe(
-    dark ? 'light-content' : 'dark-content',
-  );
-};
+
+afterEach(() => {
+  Platform.OS = 'ios';
+});
 
 test('one of eight themes applies at once, to the system’s own parts too', async () => {
   await startApp();
@@ -53,6 +58,26 @@ test('the next launch draws nothing before it draws the chosen theme', async () 
   phone.services.secrets.read.mockImplementationOnce(never);
   await startApp();
   expectPalette(PALETTES.ocean);
+});
+
+test.each([
+  ['Grape', 'light-content'],
+  ['Rose', 'dark-content'],
+])(
+  'on Android, the %s theme sets the status bar to %s',
+  async (theme, expectedStyle) => {
+    Platform.OS = 'android';
+    await startApp();
+    await tap('More', 'Theme', theme);
+    expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe(
+      expectedStyle,
+    );
+  },
+);
+
+test('on iOS, the view controller owns the status bar', async () => {
+  await startApp();
+  expect(screen.UNSAFE_queryByType(StatusBar)).toBeNull();
 });
 
 test('System follows the phone live', async () => {

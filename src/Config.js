@@ -12,6 +12,7 @@ export const DOMAIN_RECHECK_MS = 20_000;
 
 export const TOAST_MS = {short: 2500, long: 6000};
 export const TYPING_PAUSE_MS = 1000;
+export const DOUBLE_TAP_TIMEOUT_MS = 300;
 export const LATEST_MAIL_COUNT = 3;
 
 export const SUBSCRIPTION_PAGES = {

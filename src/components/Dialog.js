@@ -4,6 +4,7 @@ import {SCRIM} from '../Palettes';
 import {useMotion} from '../Theme';
 import {layout, SPACE} from '../Tokens';
 import Card from './Card';
+import DoubleTapBlocker from './DoubleTapBlocker';
 import Txt from './Txt';
 
 /** A native modal, so that Android's back button closes it first. */
@@ -43,6 +44,7 @@ const Dialog = ({open, title, body, detail, onDismiss, children}) => (
           {children}
         </ScrollView>
       </Card>
+      {open && <DoubleTapBlocker />}
     </View>
   </Modal>
 );

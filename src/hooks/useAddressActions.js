@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {useNavigation} from '@react-navigation/native';
-import {useMutation} from '@tanstack/react-query';
+import {useIsMutating, useMutation} from '@tanstack/react-query';
 import {MAX_PREMIUM_ADDRESSES} from '@dewpost/rules';
 import {claimAddress} from '../services/AddressClaims';
 import {removeAddress} from '../services/Device';
+import {keys} from '../services/Queries';
 import {activeAddress, livingAddresses} from '../stores/AddressStore';
 import {useTrouble} from '../stores/ConnectionStore';
 import {ask, askToConfirm} from '../stores/DialogStore';
@@ -14,7 +15,10 @@ import {statusIn, useOverview} from './useOverview';
 /** Creates an address, or changes the active one after a confirmation. */
 export const useClaim = (kind, {onDone, onError = showFailure} = {}) => {
   const {t} = useTranslation();
-  const {mutate, isPending} = useMutation({
+  // Includes a claim started by a screen that has since unmounted.
+  const pendingCount = useIsMutating({mutationKey: keys.claim});
+  const {mutate} = useMutation({
+    mutationKey: keys.claim,
     mutationFn: claimAddress,
     onSuccess: () => showToast(t('address.ready')),
     onError,
@@ -33,7 +37,7 @@ export const useClaim = (kind, {onDone, onError = showFailure} = {}) => {
       mutate({choice, replacing}, {onSuccess: onDone});
     }
   };
-  return {claim, claiming: isPending};
+  return {claim, claiming: pendingCount > 0};
 };
 
 export const useAddAddress = () => {

@@ -34,7 +34,7 @@ const CustomAddressScreen = ({navigation, route: {params}}) => {
   const {claim, claiming} = useClaim(params.kind, {
     onDone: () => showTab('Home'),
     onError: error =>
-      SHOWN_INLINE.includes(error.code)
+      SHOWN_INLINE.includes(error.code) && navigation.isFocused()
         ? form.refuse(error)
         : showFailure(error),
   });

@@ -1,4 +1,7 @@
-import {QueryClient} from '@tanstack/react-query';
+import {notifyManager, QueryClient} from '@tanstack/react-query';
+
+// The default scheduler is a timer, which leaves a submit button enabled for a second tap.
+notifyManager.setScheduler(queueMicrotask);
 
 export const queryClient = new QueryClient({
   defaultOptions: {

@@ -3,19 +3,17 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
 import {checkInbox} from '../services/Inbox';
 import {invalidate, keys} from '../services/Queries';
-import {
-  selectActive,
-  selectActiveIsGone,
-  useAddresses,
-} from '../stores/AddressStore';
+import {selectActive, useAddresses} from '../stores/AddressStore';
 import {useInboxView} from '../stores/InboxViewStore';
 import {showFailure} from '../stores/ToastStore';
 
-/** The active address's inbox. Only `useLiveMail` has it fetched. */
-export const useInboxQuery = options => {
-  const address = useAddresses(selectActive);
-  // An observer holds on to a removed query's mail until it renders again.
-  useAddresses(selectActiveIsGone);
+/** The inbox query of `address` (default: the active one). Only `useLiveMail` enables it. */
+export const useInboxQuery = ({address: requestedAddress, ...options} = {}) => {
+  const address = useAddresses(
+    state => requestedAddress ?? selectActive(state),
+  );
+  // Forces a render: until then, the observer returns a removed query's data.
+  useAddresses(state => state.goneIds.includes(address.address_id));
   return useQuery({
     queryKey: keys.inbox(address.address_id),
     queryFn: ({signal}) => checkInbox(address, {signal}),
@@ -25,8 +23,8 @@ export const useInboxQuery = options => {
 };
 
 /** Undefined until the inbox has been loaded once. */
-export const useMessages = () => {
-  const {data} = useInboxQuery();
+export const useMessages = address => {
+  const {data} = useInboxQuery({address});
   const hiddenIds = useInboxView(view => view.hiddenIds);
   return useMemo(
     () => data?.messages.filter(({id}) => !hiddenIds.includes(id)),
@@ -34,8 +32,9 @@ export const useMessages = () => {
   );
 };
 
-export const useUnreadCount = () =>
-  useMessages()?.filter(message => !message.read).length ?? 0;
+/** Undefined until the inbox has been loaded once. */
+export const useUnreadCount = address =>
+  useMessages(address)?.filter(message => !message.read).length;
 
 export const useRefresh = () => {
   const address = useAddresses(selectActive);

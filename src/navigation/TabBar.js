@@ -15,7 +15,7 @@ const BAR_ROLE = Platform.select({ios: 'tabbar', default: 'tablist'});
 const TabBar = ({state: {routes, index}, navigation, insets}) => {
   const {t} = useTranslation();
   const {surface, border} = useTheme();
-  const unread = useUnreadCount();
+  const unread = useUnreadCount() ?? 0;
   const isFree = useEntitlement(
     entitlement => entitlement.is_premium === false,
   );

@@ -1,42 +1,28 @@
 import {memo, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {splitEmail} from '@dewpost/rules';
-import Chip from '../components/Chip';
 import {useRoom} from '../components/useRoom';
-import {useUnreadCount} from '../hooks/useInbox';
-import {statusIn, useOverview} from '../hooks/useOverview';
-import {activate, selectActive, useAddresses} from '../stores/AddressStore';
+import {selectActive, useAddresses} from '../stores/AddressStore';
 import {useIsPremium} from '../stores/EntitlementStore';
 import {useMotion} from '../Theme';
 import {layout, SPACE} from '../Tokens';
+import AddressChip from './AddressChip';
 
 const PEEK = 56;
-
-/** The name alone, unless another address has the same one. */
-const shortName = ({email}, held) => {
-  const {localPart} = splitEmail(email);
-  const twins = held.filter(
-    other => splitEmail(other.email).localPart === localPart,
-  );
-  return twins.length > 1 ? email : localPart;
-};
 
 /** A chip for each address; `children` follow them. */
 const AddressSwitcher = ({children}) => {
   const {t} = useTranslation();
-  const {held, goneIds} = useAddresses();
+  const held = useAddresses(state => state.held);
   const activeId = useAddresses(selectActive).address_id;
-  const overview = useOverview();
-  const activeUnread = useUnreadCount();
   const isPremium = useIsPremium();
   const animated = useMotion();
   const strip = useRef(null);
   const {column} = useRoom();
-  const [places, setPlaces] = useState({});
+  const [chipLayouts, setChipLayouts] = useState({});
 
   // Far enough to show the whole active chip, and a little of the next.
-  const {x = 0, width = 0} = places[activeId] ?? {};
+  const {x = 0, width = 0} = chipLayouts[activeId] ?? {};
   const offset = Math.max(0, Math.min(x, x + width + PEEK - column));
   useEffect(() => {
     strip.current?.scrollTo({x: offset, animated});
@@ -46,34 +32,19 @@ const AddressSwitcher = ({children}) => {
     return null;
   }
 
-  const chipFor = address => {
-    const id = address.address_id;
-    const status = statusIn(overview, address);
-    const count = id === activeId ? activeUnread : status?.unread;
-    const spoken = [
-      address.email,
-      status?.read_only && t('address.readOnly'),
-      count > 0 && t('inbox.unreadCount', {count}),
-    ];
-    return (
-      <Chip
-        key={id}
-        role="tab"
-        text={shortName(address, held)}
-        label={spoken.filter(Boolean).join(', ')}
-        icon={
-          (goneIds.includes(id) && 'circleAlert') ||
-          (status?.read_only && 'lock')
-        }
-        count={count}
-        selected={id === activeId}
-        onPress={() => activate(id)}
-        onLayout={({nativeEvent}) =>
-          setPlaces(known => ({...known, [id]: nativeEvent.layout}))
-        }
-      />
-    );
-  };
+  const renderChip = address => (
+    <AddressChip
+      key={address.address_id}
+      address={address}
+      selected={address.address_id === activeId}
+      onLayout={({nativeEvent}) =>
+        setChipLayouts(layouts => ({
+          ...layouts,
+          [address.address_id]: nativeEvent.layout,
+        }))
+      }
+    />
+  );
 
   return (
     <ScrollView
@@ -83,7 +54,7 @@ const AddressSwitcher = ({children}) => {
       style={styles.strip}
       contentContainerStyle={[layout.row, styles.chips]}>
       <View role="tablist" aria-label={t('address.yours')} style={layout.row}>
-        {held.map(chipFor)}
+        {held.map(renderChip)}
       </View>
       {children}
     </ScrollView>

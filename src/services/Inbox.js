@@ -1,8 +1,8 @@
-import {livingAddress, livingAddresses} from '../stores/AddressStore';
+import {livingAddress} from '../stores/AddressStore';
 import {useInboxView} from '../stores/InboxViewStore';
 import {announceArrivals} from './Arrivals';
 import {callAs} from './Calls';
-import {invalidate, keys, queryClient} from './Queries';
+import {keys, queryClient} from './Queries';
 
 export const cachedInbox = addressId =>
   queryClient.getQueryData(keys.inbox(addressId));
@@ -52,10 +52,6 @@ export const checkInbox = async (address, call) => {
   }
   if (livingAddress(address_id)) {
     queryClient.setQueryData(keys.inbox(address_id), fresh);
-    // The address's chip shows the overview's count once the user switches away.
-    if (cached?.revision < fresh.revision && livingAddresses().length > 1) {
-      invalidate(keys.overview);
-    }
     await announceArrivals(address, arrivalsIn(fresh, cached), {
       firstCheck: !cached,
     });

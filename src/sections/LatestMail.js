@@ -12,6 +12,7 @@ import Txt from '../components/Txt';
 import {LATEST_MAIL_COUNT} from '../Config';
 import {useMessages} from '../hooks/useInbox';
 import {useMailActions} from '../hooks/useMailActions';
+import {useActiveAddress} from '../hooks/useOverview';
 import {useTrouble} from '../stores/ConnectionStore';
 import {layout} from '../Tokens';
 import SkeletonRows from './SkeletonRows';
@@ -21,6 +22,7 @@ const LatestMail = () => {
   const {navigate} = useNavigation();
   const actions = useMailActions();
   const messages = useMessages();
+  const isReadOnly = useActiveAddress().status?.read_only;
   const loading = !useTrouble() && !messages;
   const latest = messages?.slice(0, LATEST_MAIL_COUNT) ?? [];
   return (
@@ -39,13 +41,13 @@ const LatestMail = () => {
         <Card>
           <Row
             leading={
-              <Halo size={66} ripples>
+              <Halo size={66} ripples={!isReadOnly}>
                 <Logo size={28} />
               </Halo>
             }
-            title={t('inbox.waiting')}
+            title={isReadOnly ? t('inbox.empty') : t('inbox.waiting')}
             font="semibold"
-            note={t('inbox.waitingBody')}
+            note={isReadOnly ? t('inbox.emptyBody') : t('inbox.waitingBody')}
           />
         </Card>
       )}

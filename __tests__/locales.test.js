@@ -70,6 +70,7 @@ const ENDINGS = {
   'language.name': LANGUAGES,
   'legal.page': ['privacy', 'terms'],
   'legal.text': ['privacy', 'terms'],
+  'link.purpose': ['confirm', 'sign_in', 'reset', 'unknown'],
   'premium.buy': PLANS,
   'premium.feature': ['addresses', 'kept', 'domain', 'noAds'],
   'premium.per': PLANS,

@@ -34,7 +34,7 @@ const SLIPS = [
     records: 'An old token',
     type: 'TXT',
     found: 'Found instead',
-    hint: /^This token is from an earlier set-up/,
+    hint: /^A token from an earlier set-up/,
   },
 ];
 

@@ -21,7 +21,7 @@ test('the confirm link is a button with its real host, and keeps its query', asy
     text: `Confirm your email: <${url}>.`,
   });
 
-  for (const name of ['Open link id.northline.example', url]) {
+  for (const name of ['Confirm id.northline.example', url]) {
     const tap = () => user.find('link', name).click();
     assert.equal(await openedOutside(user, tap), url);
   }

@@ -9,6 +9,7 @@ const {native} = mockPhone('ios');
 const MailView = require('../../src/native/MailView').default;
 
 const onLink = jest.fn();
+const onFailure = jest.fn();
 const warn = jest.spyOn(console, 'warn').mockImplementation();
 const view = () => screen.getByLabelText('Mail');
 const send = (handler, nativeEvent) =>
@@ -47,7 +48,15 @@ describe.each([
       `react-native-webview/lib/WebView.${os}`,
     ).default;
     onLink.mockClear();
-    render(<MailView document="<p>Hello</p>" label="Mail" onLink={onLink} />);
+    onFailure.mockClear();
+    render(
+      <MailView
+        document="<p>Hello</p>"
+        label="Mail"
+        onLink={onLink}
+        onFailure={onFailure}
+      />,
+    );
   });
 
   test('the document shows with no scripts, cookies, previews or windows', () => {
@@ -91,9 +100,10 @@ describe.each([
     expect(restartsOn(handler, {url})).toBe(restarts);
   });
 
-  test('a renderer that keeps dying is replaced three times', () => {
+  test('the fourth renderer crash in a row calls onFailure instead of restarting', () => {
     const restarts = [1, 2, 3, 4].map(() => restartsOn(onDeath, {}));
     expect(restarts).toEqual([true, true, true, false]);
+    expect(onFailure).toHaveBeenCalledTimes(1);
   });
 
   test('a renderer that dies now and then is always replaced', () => {

@@ -9,7 +9,7 @@ import Tap from './Tap';
 import Txt from './Txt';
 
 /** A mail's main link. Its host is never cut short, since the end is what counts. */
-const LinkButton = ({url, onOpen, style}) => {
+const LinkButton = ({url, purpose, onOpen, style}) => {
   const {t} = useTranslation();
   const backgroundColor = useTheme().accentSoft;
   return (
@@ -19,7 +19,7 @@ const LinkButton = ({url, onOpen, style}) => {
       style={[layout.row, styles.button, {backgroundColor}, style]}>
       <View style={layout.shrink}>
         <Txt font="semibold" tone="accent">
-          {t('message.openLink')}
+          {t(`link.purpose.${purpose ?? 'unknown'}`)}
         </Txt>
         <Txt size="caption" tone="muted">
           {linkKind(url) === 'web'

@@ -33,21 +33,19 @@ export const useVerifyDomain = ({id, status}) => {
     staleTime: DOMAIN_RECHECK_MS,
   });
 
-  const answer = ({records, ...domain}) => {
-    if (!records.every(record => record.ok)) {
+  const showResult = ({records}) => {
+    if (records.every(record => record.ok)) {
+      showToast(t('domain.verified'));
+    } else {
       const foundAny = records.some(record => record.ok || record.hint);
       showToast(foundAny ? t('domain.incomplete') : t('domain.notFound'), {
         icon: 'circleAlert',
       });
-    } else if (domain.status === 'verified') {
-      showToast(t('domain.verified'));
-    } else {
-      showToast(t('domain.heldElsewhere'), {icon: 'circleAlert'});
     }
   };
   const {mutate, isPending} = useMutation({
     mutationFn: () => verifyDomain(id),
-    onSuccess: answer,
+    onSuccess: showResult,
     onError: showFailure,
   });
   return {verify: mutate, verifying: isPending};

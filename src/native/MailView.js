@@ -9,14 +9,13 @@ const ANCHOR = /^about:blank(#|%23)/;
 const EVERY_ORIGIN = ['*'];
 // The library warns when this is a new array.
 const NO_DETECTORS = ['none'];
-// A mail that crashes the renderer each time is not retried for ever. Only
-// recent deaths count, since the system also ends renderers to free memory.
-const MAX_RECENT_DEATHS = 3;
-const RECENT_MS = 60_000;
+// Counted per time window, because the OS also terminates renderers to free memory.
+const MAX_CRASHES_PER_WINDOW = 3;
+const CRASH_WINDOW_MS = 60_000;
 
-const MailView = ({document, label, onLink}) => {
+const MailView = ({document, label, onLink, onFailure}) => {
   const [restarts, setRestarts] = useState(0);
-  const deaths = useRef([]);
+  const crashTimes = useRef([]);
   const restart = () => setRestarts(restarts + 1);
 
   const shouldLoad = ({url, navigationType}) => {
@@ -40,12 +39,14 @@ const MailView = ({document, label, onLink}) => {
 
   const replaceRenderer = () => {
     const now = Date.now();
-    deaths.current = [
-      ...deaths.current.filter(at => now - at < RECENT_MS),
+    crashTimes.current = [
+      ...crashTimes.current.filter(time => now - time < CRASH_WINDOW_MS),
       now,
     ];
-    if (deaths.current.length <= MAX_RECENT_DEATHS) {
+    if (crashTimes.current.length <= MAX_CRASHES_PER_WINDOW) {
       restart();
+    } else {
+      onFailure();
     }
   };
 

@@ -43,9 +43,15 @@ const MessageScreen = ({navigation: {navigate}, route: {params}}) => {
   );
   return (
     <Screen fixed header={header} footer={footer}>
-      {summary && <MessageHead summary={summary} link={message?.link} />}
+      {summary && (
+        <MessageHead
+          summary={summary}
+          link={message?.link}
+          linkPurpose={message?.link_purpose}
+        />
+      )}
       {message ? (
-        <MessageBody message={message} />
+        <MessageBody key={message.id} message={message} />
       ) : (
         <MessageMissing {...opened} />
       )}

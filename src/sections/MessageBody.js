@@ -1,4 +1,4 @@
-import {memo, useMemo} from 'react';
+import {memo, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Card from '../components/Card';
@@ -11,13 +11,24 @@ import {mailDocument} from '../services/MailDocument';
 import {useSettings} from '../stores/SettingsStore';
 import {layout} from '../Tokens';
 
-const MessageBody = ({message: {html, text, unreadable}}) => {
+const WARNING_PROPS = {icon: 'triangleAlert', tone: 'warning'};
+
+const MessageBody = ({message: {html, text, snippet, unreadable}}) => {
   const {t} = useTranslation();
+  const [hasViewFailed, setHasViewFailed] = useState(false);
   const remoteImages = useSettings(settings => settings.remoteImages);
   const page = useMemo(
     () => html && mailDocument(html, {remoteImages}),
     [html, remoteImages],
   );
+  if (hasViewFailed) {
+    return (
+      <>
+        <Note {...WARNING_PROPS} text={t('message.viewFailed')} />
+        <PlainText text={text ?? snippet} onLink={openLink} />
+      </>
+    );
+  }
   if (page) {
     return (
       <Card style={[layout.fill, styles.paper]}>
@@ -25,6 +36,7 @@ const MessageBody = ({message: {html, text, unreadable}}) => {
           document={page}
           label={t('message.body')}
           onLink={openLink}
+          onFailure={() => setHasViewFailed(true)}
         />
       </Card>
     );
@@ -34,11 +46,7 @@ const MessageBody = ({message: {html, text, unreadable}}) => {
   }
   return unreadable ? (
     <>
-      <Note
-        icon="triangleAlert"
-        tone="warning"
-        text={t('message.unreadable')}
-      />
+      <Note {...WARNING_PROPS} text={t('message.unreadable')} />
       <PlainText text={text} size="caption" font="mono" onLink={openLink} />
     </>
   ) : (

@@ -14,7 +14,7 @@ import {layout} from '../Tokens';
 const LONG_SUBJECT = 40;
 
 /** Subject, code and link. Capped, so that large text leaves room for the mail. */
-const MessageHead = ({summary, link}) => {
+const MessageHead = ({summary, link, linkPurpose}) => {
   const {t} = useTranslation();
   const {short} = useRoom();
   const {code} = summary;
@@ -49,7 +49,12 @@ const MessageHead = ({summary, link}) => {
             />
           )}
           {link && (
-            <LinkButton url={link} onOpen={openLink} style={layout.grow} />
+            <LinkButton
+              url={link}
+              purpose={linkPurpose}
+              onOpen={openLink}
+              style={layout.grow}
+            />
           )}
         </View>
       )}

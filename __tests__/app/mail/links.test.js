@@ -21,14 +21,29 @@ test('a link in plain text opens without the marks around it', async () => {
   expect(opened()).toEqual(['https://acme.example/news?a=1&b=2']);
 });
 
+test.each([
+  ['Sign in to Acme', 'login', 'Sign in'],
+  ['Reset your password', 'reset', 'Set password'],
+])(
+  'the link "%s" to /%s gets the button label "%s"',
+  async (text, path, expectedLabel) => {
+    await open({
+      html: `<a href="https://id.acme.example/${path}?token=k3J9x7Qm2Lp8Zr4T">${text}</a>`,
+    });
+    expect(control(expectedLabel)).toHaveTextContent(
+      `${expectedLabel}id.acme.example`,
+    );
+  },
+);
+
 describe('in HTML mail', () => {
   beforeEach(() =>
     open({html: `<a href="${CONFIRM}">Confirm your email address</a>`}),
   );
 
   test('the main link is a button with its host, and keeps its query', async () => {
-    expect(control('Open link')).toHaveTextContent(/id\.acme\.example$/);
-    await tap('Open link');
+    expect(control('Confirm')).toHaveTextContent(/id\.acme\.example$/);
+    await tap('Confirm');
     await follow(CONFIRM);
     expect(opened()).toEqual([CONFIRM, CONFIRM]);
   });

@@ -3,7 +3,7 @@ import {composeMail} from '../../../server/__tests__/support/compose';
 import {hang} from '../../support/faults';
 import {phone} from '../../support/phone';
 import {callServer, mailOnServer} from '../../support/server';
-import {control, shown, tap} from '../../support/user';
+import {control, fire, shown, tap} from '../../support/user';
 import {WAIT, wire} from '../../support/wire';
 import {mailTo, startFree} from '../../support/world';
 
@@ -33,6 +33,18 @@ test('HTML goes to the mail view, with remote images until they are off', async 
   expect(mailPage()).toMatch(/img-src[^;]*https:/);
   await tap('Back', 'More', 'Remote images', 'Home', /Hello/);
   expect(mailPage()).not.toMatch(/img-src[^;]*https?:/);
+});
+
+test('the plain-text part replaces a mail view that fails', async () => {
+  await mailTo(
+    address,
+    await composeMail({html: '<p>Rich</p>', text: 'Plain words'}),
+  );
+  await tap(/Hello/);
+  await fire(screen.getByLabelText('Message text'), 'failure');
+  expect(shown()).toMatch(
+    /could not show the formatted message.*\nPlain words/,
+  );
 });
 
 test('a mail with no sender, subject or body has placeholders', async () => {

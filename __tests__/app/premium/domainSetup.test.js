@@ -64,7 +64,7 @@ test('every Verify tap answers, with a hint for each slip', async () => {
     [{name}, 'Records not found'],
     [{name, error: 'ESERVFAIL'}, 'Could not check'],
     [{...domain, mx: `${mx}.${name}`}, 'Your provider added your domain'],
-    [{...domain, token: `${token}0`}, 'This token is from an earlier set-up'],
+    [{...domain, token: `${token}0`}, 'A token from an earlier set-up'],
     [domain, 'Domain verified'],
   ]) {
     await publishRecords(records);

@@ -3,6 +3,12 @@ import '../styles/services.css';
 
 const CLICKS = ['click', 'auxclick'];
 
+const scrollToFragment = (mail, fragment) => {
+  const name = CSS.escape(fragment);
+  const target = mail.querySelector(`[id="${name}"], a[name="${name}"]`);
+  (target ?? mail.documentElement).scrollIntoView();
+};
+
 /**
  * The sandbox runs none of the mail's scripts. It keeps this page's origin only
  * so that this page can listen for clicks inside it.
@@ -23,7 +29,12 @@ const MailView = ({document: html, label, onLink}) => {
       const link = event.target.closest(':any-link');
       if (link && event.button !== 2) {
         event.preventDefault();
-        onLink(link.getAttribute('href').trim());
+        const href = link.getAttribute('href').trim();
+        if (href.startsWith('#')) {
+          scrollToFragment(mail, href.slice(1));
+        } else {
+          onLink(href);
+        }
       }
     };
     CLICKS.forEach(type => mail.addEventListener(type, onClick));

@@ -3,6 +3,7 @@ import {createBackground} from './background.js';
 import {createCertificates} from './certificates.js';
 import {openDatabase} from './db/database.js';
 import {migrate} from './db/migrate.js';
+import {createResponseCache} from './messages/responseCache.js';
 import {openInboxWatch} from './messages/watch.js';
 import {createLog} from './monitoring/log.js';
 import {createMetrics} from './monitoring/metrics.js';
@@ -37,6 +38,7 @@ export const openContext = async (services, own) => {
     metrics,
     background,
     openPool,
+    responseCache: createResponseCache(services.settings),
     certificates: own(createCertificates(services.settings, log)),
     workers: own(openMailWorkers({...services, log, metrics})),
     inboxes: own(await openInboxWatch({url, log, metrics})),

@@ -18,14 +18,17 @@ const finder = (...columns) => {
   const sql = callerWith(
     [`(select m.size_bytes from messages m ${OWN})`, ...columns].join(),
   );
-  return async (context, request) => {
+  return async (context, request, ...sqlValues) => {
     const {id} = request.params;
-    const found = await authenticate(context, credentialOf(request), sql, [id]);
-    const {size_bytes: size, head, body, parts} = found;
+    const found = await authenticate(context, credentialOf(request), sql, [
+      id,
+      ...sqlValues,
+    ]);
+    const {size_bytes: size, revision, head, body, parts} = found;
     if (size === null) {
       throw notFound();
     }
-    return {id, addressId: found.id, size, head, body, parts};
+    return {id, addressId: found.id, size, revision, head, body, parts};
   };
 };
 
@@ -34,10 +37,14 @@ export const findMessage = finder();
 /** With `parts`, which is null before the first open. */
 export const findWithParts = finder(rendered('parts'));
 
-/** With `head` and `body` as JSON. The body is null before the first open. */
+/**
+ * With the inbox `revision`, and `head` and `body` as JSON. `body` is null before the
+ * first open, and when `revision` equals the third argument.
+ */
 export const findWithContent = finder(
+  'a.revision',
   `(select row_to_json(head)::text from messages m, lateral (
       select ${LIST_COLUMNS}, m.recipient as "to", m.size_bytes
     ) head ${OWN}) as head`,
-  rendered('body'),
+  `case when a.revision is distinct from $4 then ${rendered('body')} end as body`,
 );

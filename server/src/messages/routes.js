@@ -11,22 +11,33 @@ const MESSAGE = '/v1/messages/:id';
 export const messageRoutes = (app, context) => {
   const reserve = createReplyBudget(context);
   const open = createOpener(context);
+  const {responseCache} = context;
 
   app.get('/v1/messages', {schema: schemas.list}, async (request, reply) => {
     const {after, wait = 0} = request.query;
     reply.type(JSON_TYPE);
     return listMessages(context, credentialOf(request), {
-      after: after || null,
+      after: after ? Number(after) : null,
       seconds: Number(wait),
       reply,
     });
   });
 
   app.get(MESSAGE, {schema: schemas.open}, async (request, reply) => {
-    const message = await findWithContent(context, request);
-    reserve(reply, message.body?.length ?? message.size);
+    const cacheKey = `message ${request.params.id}`;
+    const cached = responseCache.getEntry(cacheKey);
+    const message = await findWithContent(context, request, cached?.revision);
     reply.type(JSON_TYPE);
-    return open(message);
+    if (message.revision === cached?.revision) {
+      reserve(reply, cached.bytes.length);
+      return cached.bytes;
+    }
+    reserve(reply, message.body?.length ?? message.size);
+    return responseCache.storeJson(
+      cacheKey,
+      message.revision,
+      await open(message),
+    );
   });
 
   app.patch(MESSAGE, {schema: schemas.mark}, async (request, reply) => {

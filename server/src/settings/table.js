@@ -50,6 +50,7 @@ export const SETTINGS = {
   SMTP_MAIL_SECONDS: optional(kind.seconds, 600),
   // Any less and the largest mail would never fit.
   BUFFER_MIB: optional(kind.atLeast(16), 256),
+  RESPONSE_CACHE_MIB: optional(kind.count, 32),
   PARSE_SECONDS: optional(kind.seconds, 20),
   // Any less and the largest mail could not even be shown as its source.
   PARSE_MIB: optional(kind.atLeast(192), 512),

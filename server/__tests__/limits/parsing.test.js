@@ -74,7 +74,10 @@ test('time spent waiting for a thread does not count against a mail', async t =>
 
 test('simultaneous opens of one mail take one thread', async t => {
   const render = t.mock.fn(async () => ({body: '{"text":"Hi"}'}));
-  const open = createOpener({db: {row: async () => ({})}, workers: {render}});
+  const open = createOpener({
+    db: {row: async () => ({raw: ''})},
+    workers: {render},
+  });
   const message = {id: 'one', head: '{"id":"one"}'};
   assert.deepEqual(
     await Promise.all([open(message), open(message)]),

@@ -8,10 +8,11 @@ const existing = found => {
   return found;
 };
 
+// The driver reads bytea as hex, which blocks the event loop longer than base64.
+const SELECT_SOURCE = `select encode(raw, 'base64') as raw from message_sources where message_id = $1`;
+
 export const readSource = async ({db}, {id}) =>
-  existing(
-    await db.row('select raw from message_sources where message_id = $1', [id]),
-  ).raw;
+  Buffer.from(existing(await db.row(SELECT_SOURCE, [id])).raw, 'base64');
 
 /** Of simultaneous first opens one is kept, so all give the same attachment ids. */
 const renderOnce = async (context, message) => {

@@ -1,6 +1,7 @@
-import {randomUUID} from 'node:crypto';
 import {MAX_MESSAGES} from '@dewpost/rules';
-import {createBatcher} from '../db/batcher.js';
+import {v7 as createUuidV7} from 'uuid';
+import {createBatcher} from '../batcher.js';
+import {wasRolledBack} from '../db/database.js';
 import {pushArrival} from '../devices/push.js';
 import {LARGE_MAIL_BYTES} from '../limits/byteBudget.js';
 import {MIB} from '../units.js';
@@ -9,7 +10,7 @@ const BATCH_BYTES = 4 * MIB;
 // The ids of a batch must fit the 8000 bytes of one NOTIFY.
 const BATCH_COPIES = 200;
 
-const weigh = ({raw, inboxes}) =>
+const getBatchBytes = ({raw, inboxes}) =>
   inboxes.length * Math.max(raw.length, BATCH_BYTES / BATCH_COPIES);
 
 // PostgreSQL refuses half of a surrogate pair in JSON.
@@ -22,7 +23,8 @@ const copiesOf = mails => {
     const place = {start: end, size: raw.length};
     end += raw.length;
     return inboxes.map(inbox => ({
-      id: randomUUID(),
+      // Time-ordered ids keep primary key inserts on the same few index pages.
+      id: createUuidV7(),
       ...inbox,
       ...place,
       ...summary,
@@ -57,15 +59,17 @@ const storeBatch = async (context, mails) => {
  * and gives the number of those inboxes that still exist.
  */
 export const createDelivery = context => {
-  const queue = lanes =>
+  const createQueue = concurrency =>
     createBatcher({
       run: mails => storeBatch(context, mails),
-      capacity: BATCH_BYTES,
-      lanes,
-      weigh,
+      concurrency,
+      maxSize: BATCH_BYTES,
+      getSize: getBatchBytes,
+      isRetryable: wasRolledBack,
     });
   // Apart, so that a code never waits behind attachments.
-  const small = queue(2);
-  const large = queue(2);
-  return mail => (weigh(mail) > LARGE_MAIL_BYTES ? large(mail) : small(mail));
+  const small = createQueue(1);
+  const large = createQueue(3);
+  return mail =>
+    getBatchBytes(mail) > LARGE_MAIL_BYTES ? large(mail) : small(mail);
 };

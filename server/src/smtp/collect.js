@@ -1,45 +1,41 @@
 import {finished} from 'node:stream/promises';
 import {MAX_MAIL_BYTES} from '@dewpost/rules';
-import {KIB} from '../units.js';
 import {buffersFull, localFault, tooLarge} from './replies.js';
 
-const EMPTY = Buffer.alloc(0);
+// A peer can send one byte per chunk, and each Buffer object costs about 100 bytes.
+const MAX_UNMERGED_CHUNKS = 1024;
 
 /**
- * The bytes of DATA. Past a limit the rest is read and dropped, since SMTP allows
- * no reply before the end. Chunks are copied, because a peer can make them so
- * small that keeping each would cost a hundred times the mail.
+ * Reads the DATA `stream` into a Buffer, counted against the budget `share`. Past a
+ * limit the rest is read and discarded, since SMTP allows no reply before the end.
  */
 export const collect = async (stream, share) => {
-  let buffer = EMPTY;
-  let length = 0;
-  let dropping = false;
-
-  const grow = needed => {
-    const size = Math.min(
-      Math.max(needed + KIB, 2 * buffer.length),
-      MAX_MAIL_BYTES,
-    );
-    dropping = needed > size || !share.growTo(size);
-    if (dropping) {
-      share.release();
-    }
-    buffer = dropping ? EMPTY : Buffer.concat([buffer], size);
-  };
+  let mergedChunks = [];
+  let chunks = [];
+  let byteCount = 0;
+  let isDiscarding = false;
 
   stream.on('data', chunk => {
-    if (!dropping && length + chunk.length > buffer.length) {
-      grow(length + chunk.length);
+    byteCount += chunk.length;
+    isDiscarding ||= byteCount > MAX_MAIL_BYTES || !share.growTo(byteCount);
+    if (isDiscarding) {
+      share.release();
+      mergedChunks = [];
+      chunks = [];
+      return;
     }
-    if (!dropping) {
-      length += chunk.copy(buffer, length);
+    chunks.push(chunk);
+    if (chunks.length === MAX_UNMERGED_CHUNKS) {
+      mergedChunks.push(Buffer.concat(chunks));
+      chunks = [];
     }
   });
   // The peer hung up, so nobody reads this reply and there is nothing to log.
   await finished(stream).catch(() => Promise.reject(localFault()));
 
-  if (dropping) {
+  if (isDiscarding) {
     throw stream.sizeExceeded ? tooLarge() : buffersFull();
   }
-  return buffer.subarray(0, length);
+  // `splice` empties the arrays, which the listener would keep alive until the reply.
+  return Buffer.concat([...mergedChunks.splice(0), ...chunks.splice(0)]);
 };

@@ -1,7 +1,8 @@
 import {domainToASCII} from 'node:url';
 import {foldLocalPart, splitEmail} from '@dewpost/rules';
 import {expiryCutoff, LIVE_ADDRESSES} from '../addresses/state.js';
-import {createBatcher} from '../db/batcher.js';
+import {createBatcher} from '../batcher.js';
+import {wasRolledBack} from '../db/database.js';
 import {oursAmong} from '../domains/ours.js';
 import {hasRoomForOperatorMail} from '../feedback/operatorMail.js';
 import {notReceiving, operatorFull, unknownRecipient} from './replies.js';
@@ -21,16 +22,18 @@ const mailboxOf = recipient => {
   };
 };
 
+// The subqueries hide the array length from the planner, which would otherwise replan each call.
 const findAddresses = ({db, clock}, mailboxes) =>
   db.rows(
     `select found.id, found.read_only_reason
-     from unnest($2::text[], $3::text[]) with ordinality as wanted (domain, local_part, turn)
+     from unnest((select $2::text[]), (select $3::text[]))
+       with ordinality as mailbox (domain, local_part, ordinal)
      left join lateral (
        select a.id, a.read_only_reason from ${LIVE_ADDRESSES} a
-       where a.domain = wanted.domain and a.local_part = wanted.local_part and not a.moved
+       where a.domain = mailbox.domain and a.local_part = mailbox.local_part and not a.moved
        limit 1
      ) found on true
-     order by wanted.turn`,
+     order by mailbox.ordinal`,
     [
       expiryCutoff(clock),
       mailboxes.map(({domain}) => domain),
@@ -47,8 +50,9 @@ const isOperator = async (context, {localPart, domain}) =>
 export const createRouter = context => {
   const findAddress = createBatcher({
     run: mailboxes => findAddresses(context, mailboxes),
-    lanes: 1,
-    capacity: 500,
+    concurrency: 1,
+    maxSize: 500,
+    isRetryable: wasRolledBack,
   });
 
   return async recipient => {

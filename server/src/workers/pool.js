@@ -1,19 +1,30 @@
+import {createBatcher} from '../batcher.js';
 import {LARGE_MAIL_BYTES} from '../limits/byteBudget.js';
 import {KIB} from '../units.js';
-import {inspect} from './inspect.js';
-import {openThreads} from './threads.js';
+import {MAX_THREADS, openThreads} from './threads.js';
 import {toBuffer} from './toBuffer.js';
 import {summariseHeaders} from './unreadable.js';
 
-// Up to here a summary is too short to be worth the trip to a worker.
-const INLINE_BYTES = 8 * KIB;
+// Small mails share a task, because posting one costs about as much as summarising it.
+const createInspector = threads =>
+  createBatcher({
+    run: sources => threads.run('inspectMails', sources),
+    concurrency: MAX_THREADS,
+    maxSize: 32 * KIB,
+    getSize: raw => raw.length,
+    isRetryable: () => true,
+  });
 
 /** Parses mail off the event loop. */
 export const openMailWorkers = context => {
   const {log, metrics} = context;
+  const openPool = minThreads => {
+    const threads = openThreads(context, minThreads);
+    return {...threads, inspect: createInspector(threads)};
+  };
   // Apart, so that no amount of large mail keeps an ordinary one from a thread.
-  const ordinary = openThreads(context, 1);
-  const large = openThreads(context, 0);
+  const ordinary = openPool(1);
+  const large = openPool(0);
   const threadsFor = raw => (raw.length > LARGE_MAIL_BYTES ? large : ordinary);
   let closed = false;
 
@@ -29,14 +40,13 @@ export const openMailWorkers = context => {
 
   return {
     inspect: raw =>
-      (raw.length <= INLINE_BYTES
-        ? inspect(raw)
-        : threadsFor(raw).run('inspectMail', {raw})
-      ).catch(
-        settleFor('summary', async () => ({
-          summary: await summariseHeaders(raw),
-        })),
-      ),
+      threadsFor(raw)
+        .inspect(raw)
+        .catch(
+          settleFor('summary', async () => ({
+            summary: await summariseHeaders(raw),
+          })),
+        ),
     render: raw => {
       const {run, runUntimed} = threadsFor(raw);
       return run('renderMail', {raw}).catch(

@@ -5,7 +5,8 @@ import {inspect} from './inspect.js';
 import {toBuffer} from './toBuffer.js';
 import {renderAsSource} from './unreadable.js';
 
-export const inspectMail = ({raw}) => inspect(toBuffer(raw));
+export const inspectMails = sources =>
+  Promise.all(sources.map(raw => inspect(toBuffer(raw))));
 
 export const extractPart = ({raw, part}) =>
   extractAttachment(toBuffer(raw), part);

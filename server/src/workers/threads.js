@@ -3,20 +3,23 @@ import pLimit from 'p-limit';
 import {Piscina} from 'piscina';
 import {MINUTE, SECOND} from '../units.js';
 
+// One core is left to the event loop, which cannot keep more than four threads busy.
+export const MAX_THREADS = Math.min(Math.max(availableParallelism() - 1, 2), 4);
+
 class ParsingTimeout extends Error {}
 
 /** A pool for the functions of tasks.js. A task past a limit is ended with its thread. */
 export const openThreads = ({settings, log}, minThreads) => {
-  const maxThreads = availableParallelism() > 4 ? 4 : 2;
   const pool = new Piscina({
     filename: new URL('./tasks.js', import.meta.url).href,
     minThreads,
-    maxThreads,
+    maxThreads: MAX_THREADS,
+    recordTiming: false,
     idleTimeout: MINUTE,
     resourceLimits: {maxOldGenerationSizeMb: settings.PARSE_MIB},
   }).on('error', err => log.error({err}, 'mail worker failed'));
   // Tasks queue here and not in the pool, so that their time starts with their turn.
-  const inTurn = pLimit(maxThreads);
+  const inTurn = pLimit(MAX_THREADS);
 
   const runTimed = async (name, task) => {
     const limit = new AbortController();

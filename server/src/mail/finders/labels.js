@@ -24,12 +24,21 @@ const ENDS_WITH_LEAD_IN = pattern`${LEAD_IN}$`;
 const JOINT = pattern`(?:${IS}(?: le| el)?)?[\s:=.,*"'«»“„‘「『【(\[>→–—-]{0,12}$`;
 const ANNOUNCING = pattern`${IS}|[:=→–—]| - `;
 
+// `matchAll` clones its pattern, and cloning `LABEL` costs 20 times as much as matching it.
+const matchLabels = sentence => {
+  const matches = [];
+  for (let match = LABEL.exec(sentence); match; match = LABEL.exec(sentence)) {
+    matches.push(match);
+  }
+  return matches;
+};
+
 /**
  * The places where a sentence names a code. A label is `other` when the word
  * beside it gives it another purpose, as in "postal code" or "code promo".
  */
 export const labelsIn = sentence =>
-  [...sentence.matchAll(LABEL)].map(({0: word, 1: isProof, index}) => {
+  matchLabels(sentence).map(({0: word, 1: isProof, index}) => {
     const before = sentence.slice(0, index);
     const after = sentence.slice(index + word.length);
     const phrase = before.slice(-NEAR / 2) + word + after.slice(0, NEAR / 2);

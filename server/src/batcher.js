@@ -2,8 +2,8 @@ import {setImmediate} from 'node:timers/promises';
 
 /**
  * Turns `run(items)`, which returns one result per item, into a function of one item.
- * At most `concurrency` batches run at once, and each takes the queued items whose
- * `getSize` totals at most `maxSize`. There is no timer: batches grow with the load.
+ * A batch takes the queued items whose `getSize` totals at most `maxSize`. Items queue
+ * while one runs; only a full batch starts beside it, up to `concurrency` in all.
  * A batch that fails with an error that `isRetryable` accepts is retried in halves.
  */
 export const createBatcher = ({
@@ -16,11 +16,13 @@ export const createBatcher = ({
   const queue = [];
   let runningCount = 0;
 
-  const takeBatch = () => {
+  const findOverflowIndex = () => {
     let size = 0;
-    const overflowIndex = queue.findIndex(
-      ({item}) => (size += getSize(item)) > maxSize,
-    );
+    return queue.findIndex(({item}) => (size += getSize(item)) > maxSize);
+  };
+
+  const takeBatch = () => {
+    const overflowIndex = findOverflowIndex();
     return queue.splice(
       0,
       overflowIndex < 0 ? queue.length : Math.max(overflowIndex, 1),
@@ -55,7 +57,10 @@ export const createBatcher = ({
   return item =>
     new Promise((resolve, reject) => {
       queue.push({item, resolve, reject});
-      if (runningCount < concurrency) {
+      if (
+        runningCount === 0 ||
+        (runningCount < concurrency && findOverflowIndex() >= 0)
+      ) {
         drainQueue();
       }
     });

@@ -73,7 +73,7 @@ test('time spent waiting for a thread does not count against a mail', async t =>
 });
 
 test('simultaneous opens of one mail take one thread', async t => {
-  const render = t.mock.fn(async () => ({body: '{"text":"Hi"}'}));
+  const render = t.mock.fn(async () => ({body: Buffer.from('{"text":"Hi"}')}));
   const open = createOpener({
     db: {row: async () => ({raw: ''})},
     workers: {render},
@@ -81,7 +81,7 @@ test('simultaneous opens of one mail take one thread', async t => {
   const message = {id: 'one', head: '{"id":"one"}'};
   assert.deepEqual(
     await Promise.all([open(message), open(message)]),
-    Array(2).fill('{"id":"one","text":"Hi"}'),
+    Array(2).fill(Buffer.from('{"id":"one","text":"Hi"}')),
   );
   assert.equal(render.mock.callCount(), 1);
 });

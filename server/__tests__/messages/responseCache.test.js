@@ -53,6 +53,8 @@ test('a cached message is 404 once another server has deleted it', async t => {
 test('the oldest entry is evicted past RESPONSE_CACHE_MIB', () => {
   const cache = createResponseCache({RESPONSE_CACHE_MIB: 1});
   const keys = ['first', 'second', 'third'];
-  keys.forEach(key => cache.storeJson(key, 1, '1'.repeat(400 * KIB)));
+  keys.forEach(key =>
+    cache.setEntry(key, {revision: 1, bytes: Buffer.alloc(400 * KIB)}),
+  );
   assert.deepEqual(keys.filter(cache.getEntry), ['second', 'third']);
 });

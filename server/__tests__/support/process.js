@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
+import {createRequire} from 'node:module';
 import {fileURLToPath} from 'node:url';
 import {readDevSettings} from '../../../dev/server/settings.js';
 import {clientsOf} from './clients.js';
@@ -8,14 +9,17 @@ import {TEST_ENV} from './server.js';
 import {until} from './until.js';
 
 export const PRODUCTION_ENTRY = 'server/src/main.js';
+const {scripts} = createRequire(import.meta.url)('../../../package.json');
+const PRODUCTION_NODE_ARGS = scripts.server.match(/--\S+/g);
+
 export const PUBLISHER_MODULE = fileURLToPath(
   new URL('./publisher.js', import.meta.url),
 );
 
 /** Runs an entry point as a process, which is killed when test `t` ends. */
-export const runEntry = (t, entry, env, options) => {
+export const runEntry = (t, entry, env, {nodeArgs = [], ...options} = {}) => {
   const script = fileURLToPath(new URL(`../../../${entry}`, import.meta.url));
-  const child = spawn(process.execPath, [script], {
+  const child = spawn(process.execPath, [...nodeArgs, script], {
     env: {...process.env, ...TEST_ENV, ...env},
     ...options,
   });
@@ -46,12 +50,17 @@ export const runEntry = (t, entry, env, options) => {
 /** The production server as a process, with its clients. `env` must name a database. */
 export const startProduction = async (t, env) => {
   const {SHARED_DOMAINS, MX_HOST} = readDevSettings(TEST_ENV);
-  const running = runEntry(t, PRODUCTION_ENTRY, {
-    SHARED_DOMAINS: SHARED_DOMAINS.join(),
-    MX_HOST,
-    LOG_LEVEL: 'info',
-    ...env,
-  });
+  const running = runEntry(
+    t,
+    PRODUCTION_ENTRY,
+    {
+      SHARED_DOMAINS: SHARED_DOMAINS.join(),
+      MX_HOST,
+      LOG_LEVEL: 'info',
+      ...env,
+    },
+    {nodeArgs: PRODUCTION_NODE_ARGS},
+  );
   const [line] = await running.printed(/^{.*"msg":"listening"}$/m);
   const addresses = JSON.parse(line);
   return {...running, ...addresses, ...clientsOf(addresses, env.DATABASE_URL)};

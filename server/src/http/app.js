@@ -32,6 +32,8 @@ export const createApp = async (context, extendApp, serverOptions) => {
   const app = Fastify({
     ...serverOptions,
     loggerInstance: log,
+    // A child logger per request would stay allocated for the whole of each long poll.
+    childLoggerFactory: logger => logger,
     logController: new LogController({disableRequestLogging: true}),
     trustProxy: settings.TRUSTED_PROXIES ?? false,
     bodyLimit: MAX_BODY_BYTES,

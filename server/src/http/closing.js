@@ -10,7 +10,7 @@ export const createCloser = app => {
   const sockets = new Set();
   server.on('connection', socket => {
     sockets.add(socket);
-    socket.once('close', () => sockets.delete(socket));
+    socket.on('close', () => sockets.delete(socket));
   });
 
   // Node sweeps only once, and spares a connection that was never used.

@@ -27,7 +27,7 @@ export const limitConnections = (server, settings) => {
     }
     const client = clientOf(socket.remoteAddress);
     if (perClient.enter(client)) {
-      socket.once('close', () => perClient.leave(client));
+      socket.on('close', () => perClient.leave(client));
     } else {
       socket.destroy();
     }

@@ -29,14 +29,14 @@ const renderOnce = async (context, message) => {
   if (kept) {
     return body;
   }
-  return existing(
-    await db.row('select body from message_renderings where message_id = $1', [
-      message.id,
-    ]),
-  ).body;
+  const stored = await db.row(
+    'select body from message_renderings where message_id = $1',
+    [message.id],
+  );
+  return Buffer.from(existing(stored).body);
 };
 
-/** A function to a whole message as JSON, joined from two objects without parsing either. */
+/** A function to a whole message as JSON bytes, joined from two objects without parsing either. */
 export const createOpener = context => {
   // Shared, so that retries of one slow mail cannot take every thread.
   const underWay = new Map();
@@ -52,8 +52,11 @@ export const createOpener = context => {
   };
 
   return async message => {
-    const body = message.body ?? (await render(message));
-    return `${message.head.slice(0, -1)},${body.slice(1)}`;
+    const body = message.body
+      ? Buffer.from(message.body)
+      : await render(message);
+    const head = Buffer.from(`${message.head.slice(0, -1)},`);
+    return Buffer.concat([head, body.subarray(1)]);
   };
 };
 

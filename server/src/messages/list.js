@@ -12,8 +12,15 @@ const INBOX = callerWith(`
     where m.address_id = a.id order by m.arrival desc
   ))::text end as messages`);
 
-/** The inbox as JSON bytes, or null if it is at `skippedRevision`. */
-const readInbox = async (context, credential, skippedRevision) => {
+/**
+ * Sends the inbox on `reply` unless it is at `skippedRevision`, and returns whether it did.
+ * Bytes returned to a long poll's old stack frame would live until the next major GC.
+ */
+const sendInbox = async (
+  context,
+  credential,
+  {reply, skippedRevision, shouldCache},
+) => {
   const {responseCache} = context;
   const cached = responseCache.getEntry(credential.addressId);
   const {revision, messages} = await authenticate(context, credential, INBOX, [
@@ -21,17 +28,22 @@ const readInbox = async (context, credential, skippedRevision) => {
     cached?.revision,
   ]);
   if (revision === skippedRevision) {
-    return null;
+    return false;
   }
   if (revision === cached?.revision) {
-    return cached.bytes;
+    reply.send(cached.bytes);
+    return true;
   }
-  const json = `{"revision":${revision},"messages":${messages}}`;
-  return responseCache.storeJson(credential.addressId, revision, json);
+  const bytes = Buffer.from(`{"revision":${revision},"messages":${messages}}`);
+  if (shouldCache) {
+    responseCache.setEntry(credential.addressId, {revision, bytes});
+  }
+  reply.send(bytes);
+  return true;
 };
 
 /**
- * The inbox as JSON, once its revision is not `after` or `seconds` have passed.
+ * Sends the inbox as JSON, once its revision is not `after` or `seconds` have passed.
  * A wait holds no database connection, and ends when the caller hangs up.
  */
 export const listMessages = async (
@@ -50,13 +62,14 @@ export const listMessages = async (
         performance.now() < deadline &&
         inboxes.allowsWaits() &&
         !hasHungUp(reply);
-      const bytes = await readInbox(
-        context,
-        credential,
-        mayWait ? after : null,
-      );
-      if (bytes) {
-        return bytes;
+      const isSent = await sendInbox(context, credential, {
+        reply,
+        skippedRevision: mayWait ? after : null,
+        // A long poll's next request waits for a later revision.
+        shouldCache: after === null,
+      });
+      if (isSent) {
+        return;
       }
       await watch.wait(
         Math.max(Math.ceil(deadline - performance.now()), 0) + 1,

@@ -17,16 +17,16 @@ export const createResponseCache = ({RESPONSE_CACHE_MIB}) => {
     ttl: MINUTE,
     ttlAutopurge: true,
   });
-  // Unlike `Buffer.from`, it never returns a slice that retains a shared pool.
-  const encoder = new TextEncoder();
 
   return {
     getEntry: key => entries.get(key),
-    /** Caches `json` for `revision`, and returns its bytes. */
-    storeJson: (key, revision, json) => {
-      const bytes = encoder.encode(json);
-      entries.set(key, {revision, bytes});
-      return bytes;
+    setEntry: (key, {revision, bytes}) => {
+      // A slice of the shared Buffer pool is copied, or it would retain the whole pool.
+      const isPooled = bytes.length < bytes.buffer.byteLength;
+      entries.set(key, {
+        revision,
+        bytes: isPooled ? new Uint8Array(bytes) : bytes,
+      });
     },
   };
 };

@@ -16,11 +16,12 @@ export const messageRoutes = (app, context) => {
   app.get('/v1/messages', {schema: schemas.list}, async (request, reply) => {
     const {after, wait = 0} = request.query;
     reply.type(JSON_TYPE);
-    return listMessages(context, credentialOf(request), {
+    await listMessages(context, credentialOf(request), {
       after: after ? Number(after) : null,
       seconds: Number(wait),
       reply,
     });
+    return reply;
   });
 
   app.get(MESSAGE, {schema: schemas.open}, async (request, reply) => {
@@ -33,11 +34,9 @@ export const messageRoutes = (app, context) => {
       return cached.bytes;
     }
     reserve(reply, message.body?.length ?? message.size);
-    return responseCache.storeJson(
-      cacheKey,
-      message.revision,
-      await open(message),
-    );
+    const bytes = await open(message);
+    responseCache.setEntry(cacheKey, {revision: message.revision, bytes});
+    return bytes;
   });
 
   app.patch(MESSAGE, {schema: schemas.mark}, async (request, reply) => {

@@ -1,30 +1,19 @@
 import {createBatcher} from '../batcher.js';
 import {LARGE_MAIL_BYTES} from '../limits/byteBudget.js';
 import {KIB} from '../units.js';
-import {MAX_THREADS, openThreads} from './threads.js';
+import {openThreads} from './threads.js';
 import {toBuffer} from './toBuffer.js';
 import {summariseHeaders} from './unreadable.js';
 
-// Small mails share a task, because posting one costs about as much as summarising it.
-const createInspector = threads =>
-  createBatcher({
-    run: sources => threads.run('inspectMails', sources),
-    concurrency: MAX_THREADS,
-    maxSize: 32 * KIB,
-    getSize: raw => raw.length,
-    isRetryable: () => true,
-  });
+// Mails up to this size share a task, because posting one costs as much as parsing it.
+const MAX_BATCHED_MAIL_BYTES = 8 * KIB;
 
 /** Parses mail off the event loop. */
 export const openMailWorkers = context => {
   const {log, metrics} = context;
-  const openPool = minThreads => {
-    const threads = openThreads(context, minThreads);
-    return {...threads, inspect: createInspector(threads)};
-  };
   // Apart, so that no amount of large mail keeps an ordinary one from a thread.
-  const ordinary = openPool(1);
-  const large = openPool(0);
+  const ordinary = openThreads(context, 1);
+  const large = openThreads(context, 0);
   const threadsFor = raw => (raw.length > LARGE_MAIL_BYTES ? large : ordinary);
   let closed = false;
 
@@ -38,20 +27,30 @@ export const openMailWorkers = context => {
     return plainly();
   };
 
+  const inspectInBatch = createBatcher({
+    run: mails => ordinary.run('inspectMails', mails),
+    concurrency: 2,
+    maxSize: 12,
+    isRetryable: () => true,
+  });
+  const inspectMail = raw =>
+    raw.length <= MAX_BATCHED_MAIL_BYTES
+      ? inspectInBatch({raw})
+      : threadsFor(raw).run('inspectMail', {raw});
+
   return {
     inspect: raw =>
-      threadsFor(raw)
-        .inspect(raw)
-        .catch(
-          settleFor('summary', async () => ({
-            summary: await summariseHeaders(raw),
-          })),
-        ),
-    render: raw => {
+      inspectMail(raw).catch(
+        settleFor('summary', async () => ({
+          summary: await summariseHeaders(raw),
+        })),
+      ),
+    render: async raw => {
       const {run, runUntimed} = threadsFor(raw);
-      return run('renderMail', {raw}).catch(
+      const {body, parts} = await run('renderMail', {raw}).catch(
         settleFor('rendering', () => runUntimed('renderSource', {raw})),
       );
+      return {body: toBuffer(body), parts};
     },
     extract: async (raw, part) => {
       const file = await threadsFor(raw).run('extractPart', {raw, part});

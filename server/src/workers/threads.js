@@ -4,7 +4,7 @@ import {Piscina} from 'piscina';
 import {MINUTE, SECOND} from '../units.js';
 
 // One core is left to the event loop, which cannot keep more than four threads busy.
-export const MAX_THREADS = Math.min(Math.max(availableParallelism() - 1, 2), 4);
+const MAX_THREADS = Math.min(Math.max(availableParallelism() - 1, 2), 4);
 
 class ParsingTimeout extends Error {}
 
@@ -16,7 +16,11 @@ export const openThreads = ({settings, log}, minThreads) => {
     maxThreads: MAX_THREADS,
     recordTiming: false,
     idleTimeout: MINUTE,
-    resourceLimits: {maxOldGenerationSizeMb: settings.PARSE_MIB},
+    resourceLimits: {
+      maxOldGenerationSizeMb: settings.PARSE_MIB,
+      // The default adds about 30 MB of resident memory per thread, and no throughput.
+      maxYoungGenerationSizeMb: 8,
+    },
   }).on('error', err => log.error({err}, 'mail worker failed'));
   // Tasks queue here and not in the pool, so that their time starts with their turn.
   const inTurn = pLimit(MAX_THREADS);

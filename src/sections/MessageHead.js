@@ -63,7 +63,7 @@ const MessageHead = ({summary, link, linkPurpose}) => {
 };
 
 const styles = StyleSheet.create({
-  head: {flexGrow: 0, flexShrink: 0, maxHeight: '45%'},
+  head: {flexGrow: 0, flexShrink: 0, maxHeight: '60%'},
 });
 
 export default memo(MessageHead);

@@ -28,7 +28,7 @@ export const addRandomAddress = user =>
     await user.answer('Add address', 'Random address');
   });
 
-export const submitCustomAddress = async (user, email) => {
+const submitCustomAddress = async (user, email) => {
   const [name, domain] = email.split('@');
   await user.type('Name', name);
   await user.choose(`@${domain}`);

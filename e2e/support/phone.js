@@ -3,7 +3,7 @@ import {phone} from '../../dev/web/phone/state.js';
 import {writeStored} from '../../dev/web/phone/storedValue.js';
 
 export const PHONE = {width: 390, height: 844};
-export const LAPTOP = {width: 1280, height: 720};
+const LAPTOP = {width: 1280, height: 720};
 
 const entriesOf = state =>
   Object.entries(state).map(([name, value]) => ({key: phone[name].key, value}));

@@ -2,7 +2,7 @@ import {MAX_MAIL_MEGABYTES} from '@dewpost/rules';
 import {MIB} from '../units.js';
 import {MAX_LINE_BYTES} from './lines.js';
 
-export class SmtpRefusal extends Error {
+class SmtpRefusal extends Error {
   constructor(responseCode, message) {
     super(message);
     this.responseCode = responseCode;

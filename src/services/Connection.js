@@ -6,6 +6,7 @@ import {host} from './Host';
 import {queryClient} from './Queries';
 
 let retriedAt = 0;
+let retryTimer;
 
 const setAppState = appState => {
   const foreground = appState !== 'background';
@@ -23,9 +24,13 @@ const setLinked = linked => {
   }
 };
 
-// Spaced out, since a call that always fails is itself the next trouble.
+// At most once per `POLL_MS`, or a query that always fails would retry in a loop.
 const retryFailedQueries = () => {
-  if (Date.now() - retriedAt >= POLL_MS) {
+  clearTimeout(retryTimer);
+  const delayMs = retriedAt + POLL_MS - Date.now();
+  if (delayMs > 0) {
+    retryTimer = setTimeout(retryFailedQueries, delayMs);
+  } else {
     retriedAt = Date.now();
     queryClient.refetchQueries(
       {type: 'active', predicate: ({state}) => state.status === 'error'},

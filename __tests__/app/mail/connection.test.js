@@ -76,3 +76,18 @@ test.each([
   await pass(2);
   expect(shown()).toContain('Worth the wait');
 });
+
+test('a message loads after the second of two outages within ten seconds', async () => {
+  const address = await startFree();
+  for (const subject of ['First', 'Second']) {
+    await mailTo(address, {subject, body: `${subject} body`});
+  }
+  await goOffline();
+  await tap(/First/);
+  await goOnline();
+  await goOffline();
+  await tap('Back', /Second/);
+  await goOnline();
+  await pass(10);
+  expect(shown()).toContain('Second body');
+});

@@ -38,6 +38,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   env: {es2022: true},
+  parserOptions: {ecmaVersion: 'latest'},
   ignorePatterns: ['build/', 'android/', 'ios/', '!.*.js'],
   rules: {
     'no-undef': 'error',

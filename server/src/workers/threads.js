@@ -11,7 +11,7 @@ class ParsingTimeout extends Error {}
 /** A pool for the functions of tasks.js. A task past a limit is ended with its thread. */
 export const openThreads = ({settings, log}, minThreads) => {
   const pool = new Piscina({
-    filename: new URL('./tasks.js', import.meta.url).href,
+    filename: new URL('./threadEntry.cjs', import.meta.url).href,
     minThreads,
     maxThreads: MAX_THREADS,
     recordTiming: false,
@@ -32,7 +32,7 @@ export const openThreads = ({settings, log}, minThreads) => {
       settings.PARSE_SECONDS * SECOND,
     );
     try {
-      return await pool.run(task, {name, signal: limit.signal});
+      return await pool.run({name, task}, {signal: limit.signal});
     } finally {
       clearTimeout(timer);
     }
@@ -40,7 +40,7 @@ export const openThreads = ({settings, log}, minThreads) => {
 
   return {
     run: (name, task) => inTurn(runTimed, name, task),
-    runUntimed: (name, task) => inTurn(() => pool.run(task, {name})),
+    runUntimed: (name, task) => inTurn(() => pool.run({name, task})),
     close: () => pool.destroy(),
   };
 };

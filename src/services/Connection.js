@@ -5,6 +5,11 @@ import {setTrouble, useConnection} from '../stores/ConnectionStore';
 import {host} from './Host';
 import {queryClient} from './Queries';
 
+const FAILED_QUERY_FILTER = {
+  type: 'active',
+  predicate: ({state}) => state.status === 'error',
+};
+
 let retriedAt = 0;
 let retryTimer;
 
@@ -30,12 +35,9 @@ const retryFailedQueries = () => {
   const delayMs = retriedAt + POLL_MS - Date.now();
   if (delayMs > 0) {
     retryTimer = setTimeout(retryFailedQueries, delayMs);
-  } else {
+  } else if (queryClient.getQueriesData(FAILED_QUERY_FILTER).length > 0) {
     retriedAt = Date.now();
-    queryClient.refetchQueries(
-      {type: 'active', predicate: ({state}) => state.status === 'error'},
-      {cancelRefetch: false},
-    );
+    queryClient.refetchQueries(FAILED_QUERY_FILTER, {cancelRefetch: false});
   }
 };
 

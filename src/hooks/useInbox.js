@@ -3,7 +3,7 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
 import {checkInbox} from '../services/Inbox';
 import {invalidate, keys} from '../services/Queries';
-import {selectActive, useAddresses} from '../stores/AddressStore';
+import {selectActive, selectIsGone, useAddresses} from '../stores/AddressStore';
 import {useInboxView} from '../stores/InboxViewStore';
 import {showFailure} from '../stores/ToastStore';
 
@@ -13,7 +13,7 @@ export const useInboxQuery = ({address: requestedAddress, ...options} = {}) => {
     state => requestedAddress ?? selectActive(state),
   );
   // Forces a render: until then, the observer returns a removed query's data.
-  useAddresses(state => state.goneIds.includes(address.address_id));
+  useAddresses(state => selectIsGone(state, address));
   return useQuery({
     queryKey: keys.inbox(address.address_id),
     queryFn: ({signal}) => checkInbox(address, {signal}),

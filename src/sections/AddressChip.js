@@ -4,7 +4,7 @@ import {splitEmail} from '@dewpost/rules';
 import Chip from '../components/Chip';
 import {useUnreadCount} from '../hooks/useInbox';
 import {statusIn, useOverview} from '../hooks/useOverview';
-import {activate, useAddresses} from '../stores/AddressStore';
+import {activate, selectIsGone, useAddresses} from '../stores/AddressStore';
 
 /** The local part of `email`, or all of it if the local part is not unique in `addresses`. */
 const getDisplayName = (email, addresses) => {
@@ -17,11 +17,11 @@ const getDisplayName = (email, addresses) => {
 
 const AddressChip = ({address, ...props}) => {
   const {t} = useTranslation();
-  const {held, goneIds} = useAddresses();
+  const held = useAddresses(state => state.held);
   const status = statusIn(useOverview(), address);
   const unreadCount = useUnreadCount(address) ?? status?.unread;
   const isReadOnly = status?.read_only;
-  const isGone = goneIds.includes(address.address_id);
+  const isGone = useAddresses(state => selectIsGone(state, address));
   const labelParts = [
     address.email,
     isReadOnly && t('address.readOnly'),

@@ -14,11 +14,14 @@ export const useAddresses = create(() => ({
 export const selectActive = ({held, activeId}) =>
   held.find(address => address.address_id === activeId) ?? held[0];
 
-export const selectLiving = ({held, goneIds}) =>
-  held.filter(address => !goneIds.includes(address.address_id));
+export const selectIsGone = ({goneIds}, address) =>
+  goneIds.includes(address?.address_id);
+
+export const selectLiving = state =>
+  state.held.filter(address => !selectIsGone(state, address));
 
 export const selectActiveIsGone = state =>
-  state.goneIds.includes(selectActive(state)?.address_id);
+  selectIsGone(state, selectActive(state));
 
 export const selectHasDevice = state => selectLiving(state).length > 0;
 
